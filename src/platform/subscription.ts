@@ -1,0 +1,3 @@
+// The handle that every listener registration and timer returns.
+
+export type Unsubscribe = () => void;

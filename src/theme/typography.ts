@@ -1,0 +1,48 @@
+// The type scale. Each font family is the base name of a file in assets/fonts.
+
+import type { TextStyle } from 'react-native';
+
+export const FONTS = {
+  regular: 'Inter-Regular',
+  medium: 'Inter-Medium',
+  semiBold: 'Inter-SemiBold',
+  bold: 'Inter-Bold',
+} as const;
+
+export const TEXT_STYLES = {
+  distance: {
+    fontFamily: FONTS.bold,
+    fontSize: 96,
+    lineHeight: 104,
+    letterSpacing: -4,
+    fontVariant: ['tabular-nums'],
+  },
+  largeTitle: {
+    fontFamily: FONTS.bold,
+    fontSize: 32,
+    lineHeight: 39,
+    letterSpacing: -0.8,
+  },
+  title: {
+    fontFamily: FONTS.bold,
+    fontSize: 22,
+    lineHeight: 28,
+    letterSpacing: -0.4,
+  },
+  subtitle: { fontFamily: FONTS.medium, fontSize: 22, lineHeight: 28 },
+  button: { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 22 },
+  label: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 21 },
+  body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 23 },
+  detail: { fontFamily: FONTS.medium, fontSize: 13, lineHeight: 18 },
+  badge: { fontFamily: FONTS.semiBold, fontSize: 13, lineHeight: 18 },
+  section: {
+    fontFamily: FONTS.semiBold,
+    fontSize: 13,
+    lineHeight: 18,
+    letterSpacing: 0.4,
+    textTransform: 'uppercase',
+  },
+  caption: { fontFamily: FONTS.semiBold, fontSize: 11, lineHeight: 15 },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TEXT_STYLES;
