@@ -1,0 +1,117 @@
+// Keeps the system's notifications in line with a trip's status. It calls the
+// platform only for what changed, and never waits for it.
+
+import { shallow } from 'zustand/vanilla/shallow';
+import type { TripStatus } from '../../domain/tripStatus';
+import type {
+  ImmediateNotificationKind,
+  NotificationContent,
+  NotificationKind,
+} from '../../platform/notifications';
+import type { Platform } from '../../platform/platform';
+import { callDetached, callSafely } from '../platformCalls';
+import {
+  createBackstopContent,
+  selectNotifications,
+  WATCHDOG_CONTENT,
+  type NotificationSet,
+} from './notificationContent';
+
+const WATCHDOG_DELAY_MS = 3 * 60_000;
+const WATCHDOG_RENEWAL_INTERVAL_MS = 60_000;
+
+/** Most urgent first. */
+const IMMEDIATE_KINDS: ImmediateNotificationKind[] = [
+  'alarm',
+  'alarmFallback',
+  'tripStatus',
+  'locationOff',
+  'signalLost',
+];
+
+export interface TripNotifier {
+  /** Call on every tick: it also postpones the watchdog and retries failures. */
+  applyStatus(status: TripStatus, hasSoundFailed: boolean): void;
+  /** Also removes what an earlier process left behind. */
+  hideAll(): void;
+}
+
+export function createTripNotifier(platform: Platform): TripNotifier {
+  const { clock, notifications } = platform;
+  let shown: NotificationSet = {};
+  const failedKinds = new Set<ImmediateNotificationKind>();
+  let armedTripId: string | null = null;
+  let watchdogRenewalMs = -Infinity;
+
+  async function showNotification(
+    kind: ImmediateNotificationKind,
+    content: NotificationContent
+  ): Promise<void> {
+    failedKinds.delete(kind);
+    const result = await callSafely(
+      platform,
+      `notifications.show(${kind})`,
+      () => notifications.show(kind, content)
+    );
+    if (!result.ok) failedKinds.add(kind);
+  }
+
+  function hideNotification(kind: NotificationKind): void {
+    callDetached(platform, `notifications.hide(${kind})`, () =>
+      notifications.hide(kind)
+    );
+  }
+
+  function applyNotifications(next: NotificationSet): void {
+    for (const kind of IMMEDIATE_KINDS) {
+      const content = next[kind];
+      if (!content) {
+        if (shown[kind]) hideNotification(kind);
+      } else if (failedKinds.has(kind) || !shallow(content, shown[kind])) {
+        void showNotification(kind, content);
+      }
+    }
+    shown = next;
+  }
+
+  function scheduleNotifications(status: TripStatus): void {
+    if (armedTripId !== status.id) {
+      armedTripId = status.id;
+      const { lat, lon, radiusM } = status;
+      callDetached(platform, 'notifications.scheduleArrivalBackstop', () =>
+        notifications.scheduleArrivalBackstop(createBackstopContent(status), {
+          lat,
+          lon,
+          radiusM,
+        })
+      );
+    }
+    const nowMs = clock.getMonotonicMs();
+    if (nowMs - watchdogRenewalMs >= WATCHDOG_RENEWAL_INTERVAL_MS) {
+      watchdogRenewalMs = nowMs;
+      callDetached(platform, 'notifications.scheduleWatchdog', () =>
+        notifications.scheduleWatchdog(WATCHDOG_CONTENT, WATCHDOG_DELAY_MS)
+      );
+    }
+  }
+
+  function cancelScheduledNotifications(): void {
+    armedTripId = null;
+    watchdogRenewalMs = -Infinity;
+    hideNotification('watchdog');
+    hideNotification('arrivalBackstop');
+  }
+
+  return {
+    applyStatus(status, hasSoundFailed) {
+      applyNotifications(selectNotifications(status, hasSoundFailed));
+      if (status.state === 'armed') scheduleNotifications(status);
+      else if (armedTripId !== null) cancelScheduledNotifications();
+    },
+    hideAll() {
+      shown = {};
+      IMMEDIATE_KINDS.forEach(hideNotification);
+      cancelScheduledNotifications();
+    },
+  };
+}
