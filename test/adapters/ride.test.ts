@@ -58,7 +58,7 @@ describe('acceptance check 4: lock screen', () => {
 
   it("ends the trip on the system alarm's Stop on iOS", async () => {
     const ride = await startAlarm('ios');
-    ride.SystemAlarmIOS.pressStop();
+    ride.SystemAlarmIOS.onStop.emit();
     await flushPromises();
     expect(ride.getTripState()).toBe('ended');
     expect(ride.AlarmAudio.stop).toHaveBeenCalled();

@@ -65,15 +65,7 @@ export function createIosLockScreen(
       return systemAlarm.cancel();
     },
     subscribeToStop(listener) {
-      const subscription = systemAlarm.onStop(() => {
-        listener();
-        // The stop intent also sets its flag, which would end the next trip.
-        systemAlarm
-          .consumeStopRequest()
-          .catch(error =>
-            logger.logError(`Clearing the stop request failed: ${error}`)
-          );
-      });
+      const subscription = systemAlarm.onStop(listener);
       return () => subscription.remove();
     },
     consumeStopRequest: () => systemAlarm.consumeStopRequest(),

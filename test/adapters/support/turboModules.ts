@@ -70,21 +70,12 @@ export function createIosModules() {
     onAuthorizationChange: createEvent(),
   };
   const SystemAlarmIOS = {
-    hasStopRequest: false,
     getAuthorization: createAsyncMock('authorized'),
     requestAuthorization: createAsyncMock(),
     schedule: createAsyncMock(),
     cancel: createAsyncMock(),
-    async consumeStopRequest() {
-      const { hasStopRequest } = SystemAlarmIOS;
-      SystemAlarmIOS.hasStopRequest = false;
-      return hasStopRequest;
-    },
+    consumeStopRequest: createAsyncMock(false),
     onStop: createEvent(),
-    pressStop() {
-      SystemAlarmIOS.hasStopRequest = true;
-      SystemAlarmIOS.onStop.emit();
-    },
   };
   return { LocationSessionIOS, SystemAlarmIOS };
 }
