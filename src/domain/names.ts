@@ -3,6 +3,8 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 const MAX_NAME_LENGTH = 40;
+/** One character can hold any number of combining marks. An emoji needs 15. */
+const MAX_NAME_CODE_UNITS = MAX_NAME_LENGTH * 16;
 
 /** Trims, and collapses pasted line breaks and runs of spaces. */
 export function normaliseName(text: string): string {
@@ -11,10 +13,12 @@ export function normaliseName(text: string): string {
 
 /** Returns the error to show, if any. An emoji counts as one character. */
 export function validateLabel(text: string): string | null {
-  const length = countGraphemes(normaliseName(text));
-  return length > MAX_NAME_LENGTH
-    ? `Use ${MAX_NAME_LENGTH} characters or fewer. This has ${length}.`
-    : null;
+  const name = normaliseName(text);
+  const length = countGraphemes(name);
+  if (length > MAX_NAME_LENGTH) {
+    return `Use ${MAX_NAME_LENGTH} characters or fewer. This has ${length}.`;
+  }
+  return name.length > MAX_NAME_CODE_UNITS ? 'Use a shorter name.' : null;
 }
 
 /** Unlike a label, a place name is required. */
