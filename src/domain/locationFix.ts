@@ -4,7 +4,7 @@
 import { areCoordinatesValid, type Coordinates } from './geo';
 
 const MAX_USABLE_ACCURACY_M = 500;
-const MAX_CACHED_FIX_AGE_MS = 30_000;
+export const MAX_CACHED_FIX_AGE_MS = 30_000;
 
 export interface LocationFix extends Coordinates {
   accuracyM: number;
@@ -45,7 +45,6 @@ export function isFixInSequence(
     return fix.timestamp > previousTimestamp;
   }
   // After the clock is set back, timestamps restart from an earlier value.
-  const isPreviousInFuture =
-    previousTimestamp - wallTimeMs > MAX_CACHED_FIX_AGE_MS;
+  const isPreviousInFuture = previousTimestamp > wallTimeMs;
   return isPreviousInFuture && isFixRecent(fix, wallTimeMs);
 }

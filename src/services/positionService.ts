@@ -7,6 +7,7 @@ import {
   isAccuracyUsable,
   isFixRecent,
   isFixValid,
+  MAX_CACHED_FIX_AGE_MS,
   type LocationFix,
 } from '../domain/locationFix';
 import type { Platform } from '../platform/platform';
@@ -85,6 +86,8 @@ export function createPositionService(platform: Platform): PositionService {
         isAccuracyUsable(heldFix.accuracyM) &&
         getFixAgeMs() <= REUSABLE_FIX_AGE_MS;
       if (!isReusable) await refreshFix();
+      // The timestamp alone would pass an old fix after the clock is set back.
+      if (getFixAgeMs() > MAX_CACHED_FIX_AGE_MS) return null;
       const { fix } = store.getState();
       return fix && isFixRecent(fix, clock.getWallTimeMs()) ? fix : null;
     },

@@ -4,13 +4,11 @@
 import type { ToneId } from '../../domain/settings';
 import type { Platform } from '../../platform/platform';
 import type { Unsubscribe } from '../../platform/subscription';
-import { callDetached, callSafely, callWithTimeout } from '../platformCalls';
+import { callDetached, callSafely, callWithRetries } from '../platformCalls';
 import { startTicker } from '../ticker';
 
 /** Sound that has not started after this long counts as failed. */
 const PLAY_TIMEOUT_MS = 3000;
-const STOP_TIMEOUT_MS = 1000;
-const MAX_STOP_ATTEMPTS = 5;
 
 export interface PlaybackOptions {
   toneId: ToneId;
@@ -35,6 +33,14 @@ export function createAlarmPlayer(platform: Platform): AlarmPlayer {
   const { audio, clock, vibration } = platform;
   let current: Playback | null = null;
 
+  function isPlaying(): boolean {
+    return current !== null;
+  }
+
+  function stopSound(): void {
+    callWithRetries(platform, 'audio.stop', () => audio.stop(), isPlaying);
+  }
+
   function handleSoundFailure(playback: Playback): void {
     if (playback !== current) return;
     // Vibration may be the only output left, so it overrides the setting.
@@ -49,6 +55,8 @@ export function createAlarmPlayer(platform: Platform): AlarmPlayer {
     );
     if (result.ok) playback.isSoundPlaying = true;
     else handleSoundFailure(playback);
+    // Playback that was slow to start can begin after Stop.
+    if (!isPlaying()) stopSound();
   }
 
   function renewVibration({ vibrate }: Playback): void {
@@ -64,22 +72,6 @@ export function createAlarmPlayer(platform: Platform): AlarmPlayer {
       void playSound(playback);
     }
     renewVibration(playback);
-  }
-
-  /** Repeats `stopOutput` until it succeeds or another alarm starts. */
-  async function stopWithRetries(
-    operationName: string,
-    stopOutput: () => Promise<void>
-  ): Promise<void> {
-    for (let count = 0; count < MAX_STOP_ATTEMPTS && !current; count += 1) {
-      const result = await callWithTimeout(
-        platform,
-        operationName,
-        stopOutput,
-        STOP_TIMEOUT_MS
-      );
-      if (result.ok) return;
-    }
   }
 
   return {
@@ -103,8 +95,13 @@ export function createAlarmPlayer(platform: Platform): AlarmPlayer {
       if (!current) return;
       current.stopTicker?.();
       current = null;
-      void stopWithRetries('audio.stop', () => audio.stop());
-      void stopWithRetries('vibration.cancel', async () => vibration.cancel());
+      stopSound();
+      callWithRetries(
+        platform,
+        'vibration.cancel',
+        () => vibration.cancel(),
+        isPlaying
+      );
     },
   };
 }

@@ -10,7 +10,12 @@ import {
 } from '../../domain/locationFix';
 import type { WatchRequest } from '../../domain/trackingMode';
 import type { Platform } from '../../platform/platform';
-import { callDetached, callSafely, subscribeSafely } from '../platformCalls';
+import {
+  callWithRetries,
+  callSafely,
+  callWithTimeout,
+  subscribeSafely,
+} from '../platformCalls';
 
 /** Not every system sends an event when location is switched off. */
 const CHECK_INTERVAL_MS = 5000;
@@ -24,7 +29,8 @@ export interface LocationWatch {
   /** Call on every tick: it also runs the periodic availability check. */
   applyRequest(request: WatchRequest): void;
   isLocationOff(): boolean;
-  stop(): void;
+  /** A failure is retried, unless `isReplaced` reports a newer trip's watch. */
+  stop(isReplaced: () => boolean): void;
 }
 
 export function createLocationWatch(
@@ -43,10 +49,13 @@ export function createLocationWatch(
   function handleFix(fix: LocationFix): void {
     if (isStopped || !isFixValid(fix)) return;
     const wallTimeMs = clock.getWallTimeMs();
-    if (!isFixInSequence(fix, previousTimestamp, wallTimeMs)) return;
+    const isInSequence = isFixInSequence(fix, previousTimestamp, wallTimeMs);
+    // A dropped fix counts too, so a backward step in the timestamps, whatever
+    // its cause, costs one fix at most.
+    previousTimestamp = fix.timestamp;
+    if (!isInSequence) return;
     const isCached = isFirstFix && !isFixRecent(fix, wallTimeMs);
     isFirstFix = false;
-    previousTimestamp = fix.timestamp;
     if (!isCached) listener.onFix(fix);
   }
 
@@ -54,7 +63,7 @@ export function createLocationWatch(
     activeRequest = request;
     isRestartNeeded = false;
     isFirstFix = true;
-    const result = await callSafely(platform, 'location.startWatch', () =>
+    const result = await callWithTimeout(platform, 'location.startWatch', () =>
       location.startWatch(request, handleFix)
     );
     if (!result.ok) isRestartNeeded = true;
@@ -88,10 +97,15 @@ export function createLocationWatch(
       if (isCheckDue) void checkAvailability();
     },
     isLocationOff: () => !isAvailable,
-    stop() {
+    stop(isReplaced) {
       isStopped = true;
       unsubscribe();
-      callDetached(platform, 'location.stopWatch', () => location.stopWatch());
+      callWithRetries(
+        platform,
+        'location.stopWatch',
+        () => location.stopWatch(),
+        isReplaced
+      );
     },
   };
 }

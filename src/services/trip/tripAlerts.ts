@@ -5,7 +5,7 @@ import type { TripStatus } from '../../domain/tripStatus';
 import { getAlarmHeadline, getStopName } from '../../domain/tripText';
 import type { Platform } from '../../platform/platform';
 import type { AlarmService } from '../alarm/alarmService';
-import { callDetached } from '../platformCalls';
+import { callWithRetries } from '../platformCalls';
 import type { SettingsService } from '../settingsService';
 import { createTripNotifier } from './tripNotifier';
 
@@ -30,8 +30,12 @@ export function createTripAlerts(
       hasSoundFailed = true;
     });
     const title = `${getAlarmHeadline(status)}: ${getStopName(status)}`;
-    callDetached(platform, 'lockScreen.show', () =>
-      lockScreen.show(title, settings.store.getState().toneId)
+    const { toneId } = settings.store.getState();
+    callWithRetries(
+      platform,
+      'lockScreen.show',
+      () => lockScreen.show(title, toneId),
+      () => !isRinging
     );
   }
 
@@ -39,7 +43,12 @@ export function createTripAlerts(
     isRinging = false;
     hasSoundFailed = false;
     alarm.stopTripAlarm();
-    callDetached(platform, 'lockScreen.hide', () => lockScreen.hide());
+    callWithRetries(
+      platform,
+      'lockScreen.hide',
+      () => lockScreen.hide(),
+      () => isRinging
+    );
   }
 
   return {

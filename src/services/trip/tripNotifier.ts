@@ -7,9 +7,10 @@ import type {
   ImmediateNotificationKind,
   NotificationContent,
   NotificationKind,
+  ScheduledNotificationKind,
 } from '../../platform/notifications';
 import type { Platform } from '../../platform/platform';
-import { callDetached, callSafely } from '../platformCalls';
+import { callDetached, callSafely, callWithRetries } from '../platformCalls';
 import {
   createBackstopContent,
   selectNotifications,
@@ -28,6 +29,10 @@ const IMMEDIATE_KINDS: ImmediateNotificationKind[] = [
   'locationOff',
   'signalLost',
 ];
+const SCHEDULED_KINDS: ScheduledNotificationKind[] = [
+  'watchdog',
+  'arrivalBackstop',
+];
 
 export interface TripNotifier {
   /** Call on every tick: it also postpones the watchdog and retries failures. */
@@ -39,6 +44,8 @@ export interface TripNotifier {
 export function createTripNotifier(platform: Platform): TripNotifier {
   const { clock, notifications } = platform;
   let shown: NotificationSet = {};
+  /** Until the first update, a killed process may have left any notification. */
+  let isFirstUpdate = true;
   const failedKinds = new Set<ImmediateNotificationKind>();
   let armedTripId: string | null = null;
   let watchdogRenewalMs = -Infinity;
@@ -56,17 +63,27 @@ export function createTripNotifier(platform: Platform): TripNotifier {
     if (!result.ok) failedKinds.add(kind);
   }
 
-  function hideNotification(kind: NotificationKind): void {
-    callDetached(platform, `notifications.hide(${kind})`, () =>
-      notifications.hide(kind)
+  function hideNotification(
+    kind: NotificationKind,
+    isNeededAgain: () => boolean
+  ): void {
+    callWithRetries(
+      platform,
+      `notifications.hide(${kind})`,
+      () => notifications.hide(kind),
+      isNeededAgain
     );
+  }
+
+  function hideImmediateNotification(kind: ImmediateNotificationKind): void {
+    hideNotification(kind, () => shown[kind] !== undefined);
   }
 
   function applyNotifications(next: NotificationSet): void {
     for (const kind of IMMEDIATE_KINDS) {
       const content = next[kind];
       if (!content) {
-        if (shown[kind]) hideNotification(kind);
+        if (shown[kind] || isFirstUpdate) hideImmediateNotification(kind);
       } else if (failedKinds.has(kind) || !shallow(content, shown[kind])) {
         void showNotification(kind, content);
       }
@@ -78,12 +95,13 @@ export function createTripNotifier(platform: Platform): TripNotifier {
     if (armedTripId !== status.id) {
       armedTripId = status.id;
       const { lat, lon, radiusM } = status;
-      callDetached(platform, 'notifications.scheduleArrivalBackstop', () =>
-        notifications.scheduleArrivalBackstop(createBackstopContent(status), {
-          lat,
-          lon,
-          radiusM,
-        })
+      const content = createBackstopContent(status);
+      callWithRetries(
+        platform,
+        'notifications.scheduleArrivalBackstop',
+        () =>
+          notifications.scheduleArrivalBackstop(content, { lat, lon, radiusM }),
+        () => armedTripId !== status.id
       );
     }
     const nowMs = clock.getMonotonicMs();
@@ -98,19 +116,24 @@ export function createTripNotifier(platform: Platform): TripNotifier {
   function cancelScheduledNotifications(): void {
     armedTripId = null;
     watchdogRenewalMs = -Infinity;
-    hideNotification('watchdog');
-    hideNotification('arrivalBackstop');
+    for (const kind of SCHEDULED_KINDS) {
+      hideNotification(kind, () => armedTripId !== null);
+    }
   }
 
   return {
     applyStatus(status, hasSoundFailed) {
       applyNotifications(selectNotifications(status, hasSoundFailed));
       if (status.state === 'armed') scheduleNotifications(status);
-      else if (armedTripId !== null) cancelScheduledNotifications();
+      else if (armedTripId !== null || isFirstUpdate) {
+        cancelScheduledNotifications();
+      }
+      isFirstUpdate = false;
     },
     hideAll() {
       shown = {};
-      IMMEDIATE_KINDS.forEach(hideNotification);
+      isFirstUpdate = false;
+      IMMEDIATE_KINDS.forEach(hideImmediateNotification);
       cancelScheduledNotifications();
     },
   };

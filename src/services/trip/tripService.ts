@@ -86,7 +86,7 @@ export function createTripService(dependencies: Dependencies): TripService {
     if (status.state === 'ended') {
       tracking = null;
       alerts.clearAll();
-      watch.stop();
+      watch.stop(() => tracking !== null);
       stopTicker();
       position.setWatchActive(false);
     } else {
