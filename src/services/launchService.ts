@@ -36,6 +36,12 @@ export function createLaunchService(dependencies: Dependencies): LaunchService {
     await storage.activeTrip.synchronise();
   }
 
+  /** A stop request from an earlier alarm must not cancel an armed trip. */
+  async function handleSystemAlarmStop(): Promise<void> {
+    if (trip.store.getState().status?.state === 'armed') return;
+    await handleStopAction();
+  }
+
   async function applyMissedStopAction(): Promise<void> {
     const request = await callWithTimeout(
       platform,
@@ -43,14 +49,14 @@ export function createLaunchService(dependencies: Dependencies): LaunchService {
       () => lockScreen.consumeStopRequest(),
       STOP_REQUEST_TIMEOUT_MS
     );
-    if (request.ok && request.value) await handleStopAction();
+    if (request.ok && request.value) await handleSystemAlarmStop();
   }
 
   callDetached(platform, 'notifications.subscribeToStop', () =>
     notifications.subscribeToStop(handleStopAction)
   );
   callDetached(platform, 'lockScreen.subscribeToStop', () =>
-    lockScreen.subscribeToStop(() => void handleStopAction())
+    lockScreen.subscribeToStop(() => void handleSystemAlarmStop())
   );
   callDetached(platform, 'lifecycle.subscribe', () =>
     lifecycle.subscribe(isActive => {

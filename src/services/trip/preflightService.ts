@@ -33,7 +33,7 @@ export interface PreflightState {
 
 export interface PreflightService {
   store: StoreApi<PreflightState>;
-  /** Does nothing while another attempt is pending. */
+  /** Does nothing while another attempt is pending or an alarm rings. */
   requestStart(destination: Destination): Promise<void>;
   requestResume(): Promise<void>;
   /** Accepts a warning and continues. A blocking check runs again. */
@@ -96,6 +96,7 @@ export function createPreflightService(
    * start only in or just after the foreground.
    */
   function waitForStartFix(): Promise<LocationFix | null> {
+    if (!device.store.getState().isAppActive) return Promise.resolve(null);
     return new Promise(resolve => {
       const unsubscribe = device.store.subscribe(({ isAppActive }) => {
         if (!isAppActive) resolve(null);
@@ -137,17 +138,26 @@ export function createPreflightService(
   }
 
   async function beginAttempt(destination: Destination | null): Promise<void> {
-    if (!current) await runChecks({ destination, confirmedPrompts: [] });
+    if (current || trip.store.getState().status?.state === 'alarming') return;
+    await runChecks({ destination, confirmedPrompts: [] });
+  }
+
+  /** Waits for the foreground, the only state in which tracking can start. */
+  function repeatHealthCheck(): void {
+    const promptType = store.getState().prompt?.type;
+    const isHealthPrompt =
+      promptType === 'blocked' || promptType === 'inaudible';
+    if (current && isHealthPrompt && device.store.getState().isAppActive) {
+      void runChecks({ ...current });
+    }
   }
 
   // Returning from system settings continues without another tap.
   health.store.subscribe(({ status }, previous) => {
-    const promptType = store.getState().prompt?.type;
-    const isHealthPrompt =
-      promptType === 'blocked' || promptType === 'inaudible';
-    if (current && isHealthPrompt && status !== previous.status) {
-      void runChecks({ ...current });
-    }
+    if (status !== previous.status) repeatHealthCheck();
+  });
+  device.store.subscribe(({ isAppActive }, previous) => {
+    if (isAppActive !== previous.isAppActive) repeatHealthCheck();
   });
 
   // A pending replacement must not silence an alarm or outlive Stop.
