@@ -35,9 +35,15 @@ export function findSaveConflict(
   return places.length >= MAX_PLACE_COUNT ? { type: 'limitReached' } : null;
 }
 
-/** Orders Home, then Work, then the others from oldest to newest. */
+/**
+ * Orders Home, then Work, then the others from oldest to newest. A second Home
+ * or Work, saved while the stored places were unreadable, becomes an Other.
+ */
 export function insertPlace(places: Place[], place: Place): Place[] {
-  return [...places, place].sort(
+  const isKindTaken =
+    findSaveConflict(places, place.kind)?.type === 'kindTaken';
+  const inserted: Place = isKindTaken ? { ...place, kind: 'other' } : place;
+  return [...places, inserted].sort(
     (first, second) =>
       PLACE_KINDS.indexOf(first.kind) - PLACE_KINDS.indexOf(second.kind) ||
       Date.parse(first.createdAt) - Date.parse(second.createdAt)

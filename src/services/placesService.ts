@@ -48,7 +48,12 @@ export function createPlacesService(
   return {
     store: record.store,
     addPlace: input => insertUnlessConflicting(createPlace(input)),
-    restorePlace: insertUnlessConflicting,
+    restorePlace(place) {
+      const isRestored = record.store
+        .getState()
+        .some(({ id }) => id === place.id);
+      return isRestored ? null : insertUnlessConflicting(place);
+    },
     replacePlace(existingId, input) {
       const place = createPlace(input);
       record.update(places =>

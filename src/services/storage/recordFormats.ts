@@ -13,6 +13,7 @@ import {
 import { TRACKING_MODES } from '../../domain/trackingMode';
 import {
   ALARM_REASONS,
+  createTrip,
   END_REASONS,
   TRIP_STATES,
   type ActiveTrip,
@@ -39,6 +40,19 @@ const destinationSchema = pointSchema.extend({
   label: z.string().nullable(),
   radiusM: radiusSchema,
 });
+
+/** Returns `defaults` with each field of `data` that satisfies `schema`. */
+function applyValidFields<Value>(
+  schema: z.ZodType<Value>,
+  defaults: Value,
+  data: unknown
+): Value {
+  return Object.entries(data ?? {}).reduce(
+    (value, [field, fieldValue]) =>
+      schema.safeParse({ ...value, [field]: fieldValue }).data ?? value,
+    defaults
+  );
+}
 
 function createListFormat<Entry>(
   name: RecordName,
@@ -71,22 +85,34 @@ export const RECENT_STOPS_FORMAT = createListFormat<RecentStop>(
   destinationSchema.extend({ usedAt: timestampSchema })
 );
 
+const tripSchema = destinationSchema.extend({
+  state: z.enum(TRIP_STATES),
+  startedAt: timestampSchema,
+  lastFixAt: timestampSchema.nullable(),
+  lastDistanceM: z.number().nonnegative().nullable(),
+  lastAccuracyM: z.number().nonnegative().nullable(),
+  trackingMode: z.enum(TRACKING_MODES),
+  alarmReason: z.enum(ALARM_REASONS).nullable(),
+  endReason: z.enum(END_REASONS).nullable(),
+});
+/** The fields without which a trip cannot be resumed. */
+const essentialTripSchema = pointSchema.extend({
+  radiusM: radiusSchema,
+  state: z.enum(TRIP_STATES),
+});
+
+function extractValidTrip(data: unknown): ActiveTrip | null {
+  const essentials = essentialTripSchema.safeParse(data).data;
+  if (!essentials) return null;
+  const newTrip = createTrip(essentials.id, { ...essentials, label: null }, 0);
+  return applyValidFields(tripSchema, newTrip, data);
+}
+
 export const ACTIVE_TRIP_FORMAT: RecordFormat<ActiveTrip | null> = {
   name: 'activeTrip',
   defaultValue: null,
-  schema: destinationSchema
-    .extend({
-      state: z.enum(TRIP_STATES),
-      startedAt: timestampSchema,
-      lastFixAt: timestampSchema.nullable(),
-      lastDistanceM: z.number().nonnegative().nullable(),
-      lastAccuracyM: z.number().nonnegative().nullable(),
-      trackingMode: z.enum(TRACKING_MODES),
-      alarmReason: z.enum(ALARM_REASONS).nullable(),
-      endReason: z.enum(END_REASONS).nullable(),
-    })
-    .nullable(),
-  extractValidParts: () => null,
+  schema: tripSchema.nullable(),
+  extractValidParts: extractValidTrip,
 };
 
 const settingsSchema = z.object({
@@ -102,12 +128,6 @@ export const SETTINGS_FORMAT: RecordFormat<Settings> = {
   name: 'settings',
   defaultValue: DEFAULT_SETTINGS,
   schema: settingsSchema,
-  // Applies each stored field that leaves the settings valid.
   extractValidParts: data =>
-    Object.entries(data ?? {}).reduce<Settings>(
-      (settings, [field, value]) =>
-        settingsSchema.safeParse({ ...settings, [field]: value }).data ??
-        settings,
-      DEFAULT_SETTINGS
-    ),
+    applyValidFields(settingsSchema, DEFAULT_SETTINGS, data),
 };

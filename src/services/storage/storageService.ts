@@ -42,18 +42,30 @@ export function createStorageService(platform: Platform): StorageService {
     readProblems: [],
     unsavedRecordNames: [],
   }));
-  /** Every change retries a failed read, but only the first failure is shown. */
-  const reportedRecordNames = new Set<RecordName>();
+  /** Every change retries a failed read, but a repeated result is not shown. */
+  const lastReadResults = new Map<RecordName, ReadProblem | null>();
 
-  function reportRead(recordName: RecordName, problem: ReadProblem): void {
-    if (reportedRecordNames.has(recordName)) return;
-    reportedRecordNames.add(recordName);
-    store.setState(({ readProblems }) => ({
-      readProblems: [...readProblems, { recordName, problem }],
-    }));
+  function reportRead(
+    recordName: RecordName,
+    problem: ReadProblem | null
+  ): void {
+    if (lastReadResults.get(recordName) === problem) return;
+    lastReadResults.set(recordName, problem);
+    store.setState(({ readProblems }) => {
+      const others = readProblems.filter(
+        entry => entry.recordName !== recordName
+      );
+      return {
+        readProblems: problem ? [...others, { recordName, problem }] : others,
+      };
+    });
   }
 
   function reportWrite(recordName: RecordName, isWritten: boolean): void {
+    const wasWritten = !store
+      .getState()
+      .unsavedRecordNames.includes(recordName);
+    if (isWritten && wasWritten) return;
     store.setState(({ unsavedRecordNames }) => {
       const others = unsavedRecordNames.filter(name => name !== recordName);
       return {
@@ -66,7 +78,7 @@ export function createStorageService(platform: Platform): StorageService {
     format: RecordFormat<Value>
   ): StoredRecord<Value> {
     return createStoredRecord(platform, format, {
-      onReadProblem: problem => reportRead(format.name, problem),
+      onReadResult: problem => reportRead(format.name, problem),
       onWriteResult: isWritten => reportWrite(format.name, isWritten),
     });
   }
@@ -82,7 +94,7 @@ export function createStorageService(platform: Platform): StorageService {
     store,
     ...records,
     async synchronise() {
-      reportedRecordNames.clear();
+      lastReadResults.clear();
       store.setState({ readProblems: [] });
       await Promise.all(
         Object.values(records).map(record => record.synchronise())

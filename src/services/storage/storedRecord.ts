@@ -10,7 +10,8 @@ import type { RecordFormat } from './recordFormats';
 export type ReadProblem = 'readFailed' | 'newerVersion' | 'damaged';
 
 export interface RecordListener {
-  onReadProblem(problem: ReadProblem): void;
+  /** `problem` is null after a clean read. */
+  onReadResult(problem: ReadProblem | null): void;
   onWriteResult(isWritten: boolean): void;
 }
 
@@ -78,8 +79,7 @@ export function createStoredRecord<Value>(
 
   function synchronise(): Promise<void> {
     queue = queue.then(async () => {
-      const problem = isLoaded ? null : await loadValue();
-      if (problem) listener.onReadProblem(problem);
+      if (!isLoaded) listener.onReadResult(await loadValue());
       if (isDirty) await saveValue();
     });
     return queue;
