@@ -1,0 +1,76 @@
+// The map at a known size: the diagram, the alert circle, the pin and the
+// position, under one camera.
+
+import type { CSSProperties, ReactElement } from 'react';
+import { DestinationPin } from '../../src/components/DestinationPin';
+import { PositionDot } from '../../src/components/PositionDot';
+import { useTheme } from '../../src/context/ThemeContext';
+import type { Coordinates } from '../../src/domain/geo';
+import type { MapTilesProps } from '../../src/platform/views';
+import { projectPoint, unprojectPixel, type Size } from './camera';
+import { Diagram } from './Diagram';
+import { toCoordinates, toPoint } from './projection';
+import { Stops } from './Stops';
+import { useCamera } from './useCamera';
+import { useMapGestures } from './useMapGestures';
+
+interface MapSurfaceProps extends MapTilesProps {
+  size: Size;
+}
+
+export function MapSurface(props: MapSurfaceProps): ReactElement {
+  const { size, position, isPositionStale, destination, onPress } = props;
+  const { scheme, colors } = useTheme();
+  const [camera, moveCamera] = useCamera(props, size);
+  const gestures = useMapGestures(moveCamera, pixel =>
+    onPress?.(toCoordinates(unprojectPixel(camera, pixel)), null)
+  );
+
+  function getOffset(coordinates: Coordinates): CSSProperties {
+    const { x, y } = projectPoint(camera, toPoint(coordinates));
+    return { left: x, top: y };
+  }
+
+  return (
+    <div
+      className="map"
+      data-interactive={Boolean(onPress)}
+      style={{ colorScheme: scheme, backgroundColor: colors.mapSurface }}
+      {...(onPress && gestures)}
+    >
+      <svg width="100%" height="100%">
+        <Diagram camera={camera} />
+        <Stops
+          camera={camera}
+          size={size}
+          onPress={onPress && (stop => onPress(toCoordinates(stop), stop.name))}
+        />
+      </svg>
+      {destination && (
+        <div
+          className="map-overlay map-alert-circle"
+          style={{
+            ...getOffset(destination),
+            width: ((2 * destination.radiusM) / 1000) * camera.pixelsPerKm,
+            backgroundColor: colors.accentOverlay,
+            borderColor: colors.accent,
+          }}
+        />
+      )}
+      {position && (
+        <div className="map-overlay" style={getOffset(position)}>
+          <PositionDot isStale={isPositionStale} />
+        </div>
+      )}
+      {destination && (
+        <div
+          key={`${destination.lat},${destination.lon}`}
+          className="map-overlay map-pin"
+          style={getOffset(destination)}
+        >
+          <DestinationPin />
+        </div>
+      )}
+    </div>
+  );
+}
