@@ -33,6 +33,7 @@ export const TEXT_STYLES = {
   button: { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 22 },
   label: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 21 },
   body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 23 },
+  chip: { fontFamily: FONTS.semiBold, fontSize: 15, lineHeight: 20 },
   detail: { fontFamily: FONTS.medium, fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: FONTS.semiBold, fontSize: 13, lineHeight: 18 },
   section: {

@@ -1,0 +1,6 @@
+// Metro turns an imported image into an asset reference.
+
+declare module '*.png' {
+  const source: import('react-native').ImageSourcePropType;
+  export default source;
+}
