@@ -1,0 +1,27 @@
+// Tells the passenger that a change is in memory only, until a write succeeds.
+
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { Snackbar } from '../components/Snackbar';
+import { useServices } from '../context/ServicesContext';
+import { SPACING } from '../theme/metrics';
+
+export function WriteFailureNotice(): ReactNode {
+  const { storage } = useServices();
+  const { top } = useSafeAreaInsets();
+  const hasFailed = useStore(
+    storage.store,
+    state => state.unsavedRecordNames.length > 0
+  );
+
+  if (!hasFailed) return null;
+  return (
+    <Snackbar
+      text="Couldn't save. Your changes last until Dozeline closes."
+      action={{ label: 'Retry', onPress: () => void storage.synchronise() }}
+      position={{ top: top + SPACING.s }}
+      onDismiss={storage.dismissWriteFailure}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+// The minimise button and the two status pills.
+
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { useTheme } from '../../context/ThemeContext';
+import type { GpsStatus } from '../../domain/gpsStatus';
+import { useTripStatus } from '../../hooks/useTripStatus';
+import type { ColorName } from '../../theme/colors';
+import { CORNER_RADIUS, SPACING } from '../../theme/metrics';
+
+const SIGNAL_BADGES: Record<
+  GpsStatus | 'off',
+  { text: string; color: ColorName }
+> = {
+  waiting: { text: 'Finding GPS', color: 'secondaryText' },
+  good: { text: 'GPS Good', color: 'success' },
+  fair: { text: 'GPS Fair', color: 'accent' },
+  weak: { text: 'GPS Weak', color: 'warning' },
+  lost: { text: 'GPS Lost', color: 'error' },
+  off: { text: 'GPS Off', color: 'error' },
+};
+
+export function ActiveTripHeader({
+  onMinimise,
+}: {
+  onMinimise: () => void;
+}): ReactNode {
+  const { colors } = useTheme();
+  const badge = useTripStatus(
+    ({ isLocationOff, gpsStatus }) =>
+      SIGNAL_BADGES[isLocationOff ? 'off' : gpsStatus]
+  );
+  const pillStyle = [styles.pill, { backgroundColor: colors.field }];
+
+  return (
+    <View style={styles.header}>
+      <IconButton
+        label="Minimise trip"
+        icon={ChevronDown}
+        color="text"
+        style={styles.minimise}
+        onPress={onMinimise}
+      />
+      <View style={pillStyle}>
+        <Icon icon={BellRing} color="accent" size={16} />
+        <AppText variant="badge" color="accent">
+          Alarm set
+        </AppText>
+      </View>
+      <View style={pillStyle}>
+        <View style={[styles.dot, { backgroundColor: colors[badge.color] }]} />
+        <AppText variant="badge" aria-live="polite">
+          {badge.text}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.s,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.l,
+    paddingVertical: SPACING.xs,
+  },
+  minimise: { marginRight: 'auto' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: 32,
+    paddingHorizontal: SPACING.m,
+    borderRadius: CORNER_RADIUS.pill,
+  },
+  dot: { width: 9, height: 9, borderRadius: CORNER_RADIUS.pill },
+});

@@ -1,0 +1,70 @@
+// The armed trip. Each part selects its own data, so a fix renders only the
+// parts that it changes.
+
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Screen } from '../../components/Screen';
+import { useServices } from '../../context/ServicesContext';
+import { useBackPress } from '../../hooks/useBackPress';
+import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { SPACING } from '../../theme/metrics';
+import { ActiveTripHeader } from './ActiveTripHeader';
+import { LiveDistance } from './LiveDistance';
+import { ProgressLine } from './ProgressLine';
+import { TrackingDetails } from './TrackingDetails';
+import { TrackingWarning } from './TrackingWarning';
+import { TripMap } from './TripMap';
+
+export function ActiveTripScreen(): ReactNode {
+  const { trip } = useServices();
+  const paddingBottom = useBottomPadding();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function handleMinimise(): void {
+    trip.setMinimised(true);
+  }
+  useBackPress(handleMinimise);
+
+  return (
+    <Screen>
+      <ActiveTripHeader onMinimise={handleMinimise} />
+      <ScrollView
+        contentContainerStyle={styles.content}
+        alwaysBounceVertical={false}
+      >
+        <LiveDistance />
+        <ProgressLine />
+        <TrackingWarning />
+        <TripMap />
+        <TrackingDetails />
+      </ScrollView>
+      <View style={[styles.footer, { paddingBottom }]}>
+        <Button
+          label="Cancel trip"
+          variant="secondaryDestructive"
+          onPress={() => setIsConfirming(true)}
+        />
+      </View>
+      {isConfirming && (
+        <ConfirmDialog
+          icon={BellOff}
+          title="Cancel this trip?"
+          message="Dozeline will stop tracking, and your alarm won't ring."
+          confirmLabel="Cancel trip"
+          cancelLabel="Keep trip"
+          isDestructive
+          onConfirm={trip.endTrip}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.m, paddingHorizontal: SPACING.l },
+  footer: { paddingHorizontal: SPACING.l, paddingTop: SPACING.m },
+});

@@ -1,0 +1,39 @@
+// Warns while location is off or the signal is lost.
+
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
+import type { ReactNode } from 'react';
+import { WarningBanner } from '../../components/WarningBanner';
+import { useServices } from '../../context/ServicesContext';
+import { findBlockingIssue } from '../../domain/health';
+import {
+  describeSignalLoss,
+  LOCATION_OFF_MESSAGE,
+} from '../../domain/tripText';
+import { useTripStatus } from '../../hooks/useTripStatus';
+
+export function TrackingWarning(): ReactNode {
+  const { health } = useServices();
+  const isLocationOff = useTripStatus(status => status.isLocationOff);
+  const signalLoss = useTripStatus(status =>
+    status.gpsStatus === 'lost' ? describeSignalLoss(status) : null
+  );
+
+  /** The cause is the system's switch, or a permission that was revoked. */
+  async function handleFix(): Promise<void> {
+    const status = await health.refreshStatus();
+    const issue = status && findBlockingIssue(status);
+    await health.openSettings(issue ?? 'locationServices');
+  }
+
+  if (isLocationOff) {
+    return (
+      <WarningBanner
+        icon={MapPinOff}
+        {...LOCATION_OFF_MESSAGE}
+        onFix={() => void handleFix()}
+      />
+    );
+  }
+  return signalLoss && <WarningBanner icon={SatelliteDish} {...signalLoss} />;
+}

@@ -1,0 +1,88 @@
+// The hint and the recentre button at the bottom of the map.
+
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { useTheme } from '../../context/ThemeContext';
+import { useCanLocate } from '../../hooks/usePositionPolling';
+import { CORNER_RADIUS, MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
+import { getFloatingStyle } from '../../theme/surfaces';
+
+interface Props {
+  hasPosition: boolean;
+  onRecentre: () => void;
+}
+
+export function MapControls({ hasPosition, onRecentre }: Props): ReactNode {
+  const { colors } = useTheme();
+  const isLocating = useCanLocate() && !hasPosition;
+  const floatingStyle = getFloatingStyle(colors);
+
+  return (
+    <View style={styles.controls}>
+      <View style={[styles.hint, floatingStyle]}>
+        <Icon icon={MapPin} color="accent" size={18} />
+        <AppText
+          variant="chip"
+          style={styles.hintText}
+          maxFontSizeMultiplier={1.4}
+        >
+          Tap the map to pick your stop
+        </AppText>
+      </View>
+      {hasPosition && (
+        <IconButton
+          label="Centre on my position"
+          icon={LocateFixed}
+          color="accent"
+          style={floatingStyle}
+          onPress={onRecentre}
+        />
+      )}
+      {isLocating && (
+        <ActivityIndicator
+          aria-label="Finding your position"
+          color={colors.accent}
+          style={[styles.spinner, floatingStyle]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    position: 'absolute',
+    left: SPACING.l,
+    right: SPACING.l,
+    // The map provider's logo and legal link must stay visible beneath this.
+    bottom: SPACING.xxl,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: SPACING.s,
+    pointerEvents: 'box-none',
+  },
+  hint: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.s,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingLeft: SPACING.m,
+    paddingRight: SPACING.l,
+    paddingVertical: SPACING.xs,
+    borderRadius: CORNER_RADIUS.sheet,
+    pointerEvents: 'none',
+  },
+  hintText: { flexShrink: 1 },
+  spinner: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    borderRadius: CORNER_RADIUS.pill,
+  },
+});

@@ -1,0 +1,58 @@
+// The home tab: a full-screen map under floating chips and banners, and the ad.
+
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useServices } from '../../context/ServicesContext';
+import { useTripDraftStore } from '../../context/TripDraftContext';
+import { usePositionPolling } from '../../hooks/usePositionPolling';
+import { HealthBanner } from './HealthBanner';
+import { ShortcutChips } from './ShortcutChips';
+import { StopPickerMap } from './StopPickerMap';
+
+export function MapScreen(): ReactNode {
+  const { views } = useServices();
+  const insets = useSafeAreaInsets();
+  const draftStore = useTripDraftStore();
+  const isSheetOpen = useStore(draftStore, ({ draft }) => draft !== null);
+  const sheetTop = useStore(draftStore, state => state.sheetTop);
+  const [mapHeight, setMapHeight] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  usePositionPolling();
+
+  return (
+    <View style={styles.fill}>
+      <View
+        style={styles.fill}
+        onLayout={event => setMapHeight(event.nativeEvent.layout.height)}
+      >
+        <StopPickerMap
+          topInset={headerHeight}
+          bottomInset={Math.max(0, mapHeight - (sheetTop ?? mapHeight))}
+        />
+        <View
+          style={[styles.header, { paddingTop: insets.top }]}
+          onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
+        >
+          <ShortcutChips />
+          {!isSheetOpen && <HealthBanner />}
+        </View>
+      </View>
+      <View aria-hidden={isSheetOpen}>
+        <views.AdSlot />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,38 @@
+// The small filled button at the end of a settings row.
+
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Touchable } from '../../components/Touchable';
+import { useTheme } from '../../context/ThemeContext';
+import { CORNER_RADIUS, SPACING } from '../../theme/metrics';
+
+interface Props {
+  text: string;
+  /** Says what `text` applies to, for screen readers. */
+  label: string;
+  onPress: () => void;
+}
+
+export function PillButton({ text, label, onPress }: Props): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      label={label}
+      style={[styles.pill, { backgroundColor: colors.button }]}
+      onPress={onPress}
+    >
+      <AppText variant="chip" color="onButton" maxFontSizeMultiplier={1.4}>
+        {text}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.l,
+    borderRadius: CORNER_RADIUS.pill,
+  },
+});

@@ -1,0 +1,75 @@
+// The bottom sheet that holds the Trip Setup form while a stop is picked.
+
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useTheme } from '../../context/ThemeContext';
+import { useTripDraftStore } from '../../context/TripDraftContext';
+import type { TripDraft } from '../../domain/tripDraft';
+import { useBackPress } from '../../hooks/useBackPress';
+import { useTripDraftActions } from '../../hooks/useTripDraftActions';
+import { CORNER_RADIUS, SPACING } from '../../theme/metrics';
+import { DraftQuestionDialog } from './DraftQuestionDialog';
+import { TripSetupFooter } from './TripSetupFooter';
+import { TripSetupForm } from './TripSetupForm';
+
+export function TripSetupSheet(): ReactNode {
+  const draft = useStore(useTripDraftStore(), state => state.draft);
+  return draft && <OpenSheet draft={draft} />;
+}
+
+function OpenSheet({ draft }: { draft: TripDraft }): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const draftStore = useTripDraftStore();
+  const { closeDraft } = useTripDraftActions();
+  const background = {
+    backgroundColor: colors.background,
+    boxShadow: `0 -2px 16px ${colors.shadow}`,
+  };
+  useBackPress(closeDraft);
+
+  return (
+    <>
+      <BottomSheet
+        accessible={false}
+        topInset={insets.top + SPACING.s}
+        // A swipe cannot be taken back to ask about unsaved text.
+        enablePanDownToClose={!draft.hasUnsavedName}
+        keyboardBlurBehavior="restore"
+        backgroundStyle={[styles.background, background]}
+        handleIndicatorStyle={[
+          styles.handle,
+          { backgroundColor: colors.border },
+        ]}
+        footerComponent={TripSetupFooter}
+        onAnimate={(_fromIndex, toIndex, _fromTop, toTop) => {
+          if (toIndex === 0) {
+            draftStore.setState({ sheetTop: insets.top + SPACING.s + toTop });
+          }
+        }}
+        onChange={(index, top) => {
+          if (index === 0) {
+            draftStore.setState({ sheetTop: insets.top + SPACING.s + top });
+          }
+        }}
+        onClose={closeDraft}
+      >
+        <BottomSheetScrollView
+          enableFooterMarginAdjustment
+          keyboardShouldPersistTaps="handled"
+        >
+          <TripSetupForm draft={draft} />
+        </BottomSheetScrollView>
+      </BottomSheet>
+      <DraftQuestionDialog />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { borderRadius: CORNER_RADIUS.sheet },
+  handle: { width: 48 },
+});
