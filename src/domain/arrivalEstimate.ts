@@ -1,12 +1,24 @@
-// Predicts when the vehicle reaches the alert distance, from recent distances.
+// Predicts when the vehicle reaches the alert distance, from its distances to
+// the stop so far. docs/alarm.md explains the rules and their limits.
 
 import { isAccuracyUsable } from './locationFix';
 
-const SPEED_WINDOWS_MS = [120_000, 300_000];
-const MIN_SPEED_SPAN_MS = 15_000;
-const SAMPLE_SPACING_MS = 5000;
-const MIN_ASSUMED_SPEED_MPS = 9;
+/** Long enough to smooth out noise, and shorter than a run between stations. */
+const SPEED_WINDOW_S = 60;
+/** The shortest span that gives a speed. It also bounds the window's size. */
+const SAMPLE_SPACING_S = 15;
+/** Below walking pace, the vehicle is waiting or heading elsewhere. */
 const MIN_CLOSING_SPEED_MPS = 1;
+/** A typical run between two stations, and the longest ordinary stop at one. */
+const STATION_RUN_S = 120;
+/** A slow metro's straight-line average, stops included: 23 km/h. */
+const DEFAULT_SPEED_MPS = 6.5;
+/** Ringing early costs minutes of sleep, but ringing late costs the stop. */
+const SPEED_SAFETY_FACTOR = 1.2;
+/** Android reports a 68% error radius. Twice that covers nearly every fix. */
+const ERROR_BOUND_FACTOR = 2;
+/** A longer step away from the stop may be an old position that is repeated. */
+const MAX_BACKWARD_STEP_M = 1000;
 
 export interface DistanceSample {
   timeMs: number;
@@ -14,62 +26,159 @@ export interface DistanceSample {
   accuracyM: number;
 }
 
-export interface ArrivalEstimate {
-  first: DistanceSample;
-  latest: DistanceSample;
-  history: DistanceSample[];
-  closingSpeedMps: number;
+interface Progress {
+  gainM: number;
+  durationS: number;
 }
 
-export function addSample(
-  estimate: ArrivalEstimate | null,
-  sample: DistanceSample
-): ArrivalEstimate {
-  if (!estimate || !isAccuracyUsable(estimate.latest.accuracyM)) {
-    return {
-      first: sample,
-      latest: sample,
-      history: [sample],
-      closingSpeedMps: 0,
-    };
-  }
-  if (!isAccuracyUsable(sample.accuracyM)) return estimate;
-  const history = estimate.history.filter(
-    ({ timeMs }) => sample.timeMs - timeMs <= Math.max(...SPEED_WINDOWS_MS)
-  );
-  const origins = SPEED_WINDOWS_MS.flatMap(
-    windowMs =>
-      history.find(({ timeMs }) => sample.timeMs - timeMs <= windowMs) ?? []
-  );
-  const speedsMps = [estimate.first, ...origins]
-    .filter(({ timeMs }) => sample.timeMs - timeMs >= MIN_SPEED_SPAN_MS)
-    .map(
-      ({ timeMs, distanceM }) =>
-        (1000 * (distanceM - sample.distanceM)) / (sample.timeMs - timeMs)
-    );
-  if (
-    sample.timeMs - (history.at(-1)?.timeMs ?? -Infinity) >=
-    SAMPLE_SPACING_MS
-  ) {
-    history.push(sample);
-  }
+export interface ArrivalEstimate {
+  latest: DistanceSample;
+  /** At most five spaced samples that cover the speed window, oldest first. */
+  window: DistanceSample[];
+  /** A backward jump that no later sample has confirmed or disproved. */
+  outlier: DistanceSample | null;
+  peakSpeedMps: number;
+  /** Leaves out waiting, so that a delay does not lower the average speed. */
+  progress: Progress;
+  /** When the vehicle last closed on the stop, or null if it has receded since. */
+  lastClosingMs: number | null;
+}
+
+export function createEstimate(sample: DistanceSample): ArrivalEstimate {
   return {
-    first: estimate.first,
     latest: sample,
-    history,
-    closingSpeedMps: Math.max(0, ...speedsMps),
+    window: [sample],
+    outlier: null,
+    peakSpeedMps: 0,
+    // One assumed run keeps the first seconds from deciding the average.
+    progress: {
+      gainM: DEFAULT_SPEED_MPS * STATION_RUN_S,
+      durationS: STATION_RUN_S,
+    },
+    lastClosingMs: null,
   };
 }
 
-export function isClosing(estimate: ArrivalEstimate): boolean {
-  return estimate.closingSpeedMps >= MIN_CLOSING_SPEED_MPS;
+export function addSample(
+  estimate: ArrivalEstimate,
+  sample: DistanceSample
+): ArrivalEstimate {
+  if (!isAccuracyUsable(sample.accuracyM)) {
+    // An ignored fix only shows a vehicle that outruns the estimate. It is too
+    // inaccurate for the average, and often too old to delay the alarm.
+    return isAheadOfEstimate(estimate, sample)
+      ? { ...acceptSample(estimate, sample), progress: estimate.progress }
+      : estimate;
+  }
+  if (computeCertainGainM(estimate.latest, sample) >= -MAX_BACKWARD_STEP_M) {
+    return acceptSample(estimate, sample);
+  }
+  // A repeated position stands still, whereas a receding vehicle keeps moving.
+  const outlier = estimate.outlier ?? sample;
+  return Math.abs(computeCertainGainM(outlier, sample)) <= MAX_BACKWARD_STEP_M
+    ? { ...estimate, outlier }
+    : createEstimate(sample);
 }
 
-/** Returns the monotonic time at which the distance falls to `radiusM`. */
-export function predictCrossingMs(
-  { latest, closingSpeedMps }: ArrivalEstimate,
+/**
+ * Returns the time to show for reaching `radiusM`, or null unless the vehicle is
+ * closing on the stop.
+ */
+export function predictLikelyCrossingMs(
+  estimate: ArrivalEstimate,
+  radiusM: number
+): number | null {
+  const { latest, outlier, lastClosingMs } = estimate;
+  const waitS = (latest.timeMs - (lastClosingMs ?? -Infinity)) / 1000;
+  if (outlier || waitS >= STATION_RUN_S) return null;
+  const durationS = (latest.distanceM - radiusM) / getAverageSpeedMps(estimate);
+  return latest.timeMs + 1000 * durationS;
+}
+
+/**
+ * Returns the time for the backup alarm, which errs on the early side: one run
+ * at the peak speed, then a little above the average speed as stops recur.
+ */
+export function predictEarliestCrossingMs(
+  estimate: ArrivalEstimate,
   radiusM: number
 ): number {
-  const speedMps = Math.max(closingSpeedMps, MIN_ASSUMED_SPEED_MPS);
-  return latest.timeMs + (1000 * (latest.distanceM - radiusM)) / speedMps;
+  const { timeMs, distanceM, accuracyM } = estimate.latest;
+  // An ignored fix's error bound can span the whole trip.
+  const errorM = isAccuracyUsable(accuracyM)
+    ? ERROR_BOUND_FACTOR * accuracyM
+    : 0;
+  const remainingM = distanceM - errorM - radiusM;
+  // In a tunnel, a vehicle that was slow has left the traffic behind.
+  const sustainedSpeedMps =
+    SPEED_SAFETY_FACTOR *
+    Math.max(getAverageSpeedMps(estimate), DEFAULT_SPEED_MPS);
+  const runSpeedMps = Math.max(estimate.peakSpeedMps, sustainedSpeedMps);
+  const runM = Math.min(remainingM, runSpeedMps * STATION_RUN_S);
+  const durationS =
+    runM / runSpeedMps + (remainingM - runM) / sustainedSpeedMps;
+  return timeMs + 1000 * durationS;
+}
+
+function getAverageSpeedMps({ progress }: ArrivalEstimate): number {
+  return Math.max(progress.gainM / progress.durationS, MIN_CLOSING_SPEED_MPS);
+}
+
+function isAheadOfEstimate(
+  estimate: ArrivalEstimate,
+  { timeMs, distanceM, accuracyM }: DistanceSample
+): boolean {
+  return (
+    distanceM + ERROR_BOUND_FACTOR * accuracyM < estimate.latest.distanceM &&
+    timeMs < predictEarliestCrossingMs(estimate, distanceM)
+  );
+}
+
+function acceptSample(
+  estimate: ArrivalEstimate,
+  sample: DistanceSample
+): ArrivalEstimate {
+  const window = slideWindow(estimate.window, sample);
+  const [origin = sample] = window;
+  const spanS = getElapsedS(origin, sample);
+  const next = { ...estimate, latest: sample, outlier: null, window };
+  if (spanS < SAMPLE_SPACING_S) return next;
+
+  const speedMps = computeCertainGainM(origin, sample) / spanS;
+  if (speedMps <= -MIN_CLOSING_SPEED_MPS) {
+    return { ...next, lastClosingMs: null };
+  }
+  if (speedMps < MIN_CLOSING_SPEED_MPS) return next;
+  const { latest, progress } = estimate;
+  return {
+    ...next,
+    peakSpeedMps: Math.max(estimate.peakSpeedMps, speedMps),
+    progress: {
+      gainM: progress.gainM + latest.distanceM - sample.distanceM,
+      durationS: progress.durationS + getElapsedS(latest, sample),
+    },
+    lastClosingMs: sample.timeMs,
+  };
+}
+
+/** Keeps one sample from before the window, so that a speed spans any outage. */
+function slideWindow(
+  window: DistanceSample[],
+  sample: DistanceSample
+): DistanceSample[] {
+  const agesS = window.map(entry => getElapsedS(entry, sample));
+  const expiredCount = agesS.filter(ageS => ageS >= SPEED_WINDOW_S).length;
+  const kept = window.slice(Math.max(0, expiredCount - 1));
+  return Math.min(...agesS) >= SAMPLE_SPACING_S ? [...kept, sample] : kept;
+}
+
+/** Returns the part of the gain on the stop that error cannot explain. */
+function computeCertainGainM(from: DistanceSample, to: DistanceSample): number {
+  const gainM = from.distanceM - to.distanceM;
+  const errorM = Math.max(from.accuracyM, to.accuracyM);
+  return Math.sign(gainM) * Math.max(0, Math.abs(gainM) - errorM);
+}
+
+function getElapsedS(from: DistanceSample, to: DistanceSample): number {
+  return (to.timeMs - from.timeMs) / 1000;
 }

@@ -2,8 +2,8 @@
 // memory only. Times ending in Ms are monotonic, so clock changes do not matter.
 
 import {
-  addSample,
-  predictCrossingMs,
+  createEstimate,
+  predictEarliestCrossingMs,
   type ArrivalEstimate,
 } from './arrivalEstimate';
 import {
@@ -56,7 +56,7 @@ export function createSession(
   // At least 1 ms, so that the fix stays in the past if the clock was set back.
   const fixAgeMs = Math.max(1, wallTimeMs - Date.parse(lastFixAt));
   const lastFixMs = nowMs - fixAgeMs;
-  const estimate = addSample(null, {
+  const estimate = createEstimate({
     timeMs: lastFixMs,
     distanceM: lastDistanceM,
     accuracyM: lastAccuracyM,
@@ -75,12 +75,19 @@ function getLostStartMs(session: TripSession): number {
   );
 }
 
+/** Returns true once a usable fix has arrived since Start or Resume. */
+export function hasLiveFix({
+  lastFixMs,
+  trackingStartMs,
+}: TripSession): boolean {
+  return lastFixMs !== null && lastFixMs >= trackingStartMs;
+}
+
 export function getGpsStatus(session: TripSession, nowMs: number): GpsStatus {
   if (nowMs >= getLostStartMs(session)) return 'lost';
-  const { lastFixMs, trackingStartMs, trip } = session;
-  const hasLiveFix = lastFixMs !== null && lastFixMs >= trackingStartMs;
-  return hasLiveFix && trip.lastAccuracyM !== null
-    ? classifyAccuracy(trip.lastAccuracyM)
+  const { lastAccuracyM } = session.trip;
+  return hasLiveFix(session) && lastAccuracyM !== null
+    ? classifyAccuracy(lastAccuracyM)
     : 'waiting';
 }
 
@@ -88,7 +95,7 @@ export function getGpsStatus(session: TripSession, nowMs: number): GpsStatus {
 export function getBackupAlarmMs(session: TripSession): number | null {
   if (!session.estimate) return null;
   return Math.max(
-    predictCrossingMs(session.estimate, session.trip.radiusM),
+    predictEarliestCrossingMs(session.estimate, session.trip.radiusM),
     getLostStartMs(session),
     session.snoozeEndMs ?? -Infinity
   );

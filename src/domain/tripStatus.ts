@@ -1,7 +1,7 @@
 // What the screens and notifications show of a trip. Every field is a primitive,
 // so that a shallow comparison tells whether anything visible changed.
 
-import { isClosing, predictCrossingMs } from './arrivalEstimate';
+import { predictLikelyCrossingMs } from './arrivalEstimate';
 import type { Destination } from './destination';
 import type { GpsStatus } from './gpsStatus';
 import type { TrackingMode } from './trackingMode';
@@ -80,7 +80,5 @@ function predictAlarmMs(
     return isBackupAlarmEnabled ? getBackupAlarmMs(session) : null;
   }
   const { estimate, trip } = session;
-  return estimate && isClosing(estimate)
-    ? predictCrossingMs(estimate, trip.radiusM)
-    : null;
+  return estimate && predictLikelyCrossingMs(estimate, trip.radiusM);
 }

@@ -1,7 +1,12 @@
 // The trip state machine: one pure function from a session and an event to the
 // next session.
 
-import { addSample } from './arrivalEstimate';
+import {
+  addSample,
+  createEstimate,
+  type ArrivalEstimate,
+  type DistanceSample,
+} from './arrivalEstimate';
 import { computeDistanceM } from './geo';
 import { isAccuracyUsable, type LocationFix } from './locationFix';
 import { selectTrackingMode, TRACKING_INTERVALS_MS } from './trackingMode';
@@ -10,6 +15,7 @@ import { markTripEnded, type AlarmReason } from './trip';
 import {
   getBackupAlarmMs,
   getFixWaitStartMs,
+  hasLiveFix,
   type Instant,
   type TripSession,
 } from './tripSession';
@@ -58,7 +64,7 @@ function applyFix(
   const { trip } = session;
   const { accuracyM } = fix;
   const distanceM = computeDistanceM(fix, trip);
-  const estimate = addSample(session.estimate, {
+  const estimate = updateEstimate(session, {
     timeMs: nowMs,
     distanceM,
     accuracyM,
@@ -85,6 +91,18 @@ function applyFix(
   return isTriggerMet(next.insideFixCount, accuracyM)
     ? raiseAlarm(next, 'arrival')
     : next;
+}
+
+/** The first usable fix replaces a seed: an ignored fix or a stored distance. */
+function updateEstimate(
+  session: TripSession,
+  sample: DistanceSample
+): ArrivalEstimate {
+  const replacesSeed =
+    isAccuracyUsable(sample.accuracyM) && !hasLiveFix(session);
+  return session.estimate && !replacesSeed
+    ? addSample(session.estimate, sample)
+    : createEstimate(sample);
 }
 
 function applyTick(
