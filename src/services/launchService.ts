@@ -64,6 +64,12 @@ export function createLaunchService(dependencies: Dependencies): LaunchService {
     })
   );
 
+  // A read that failed at launch can succeed later, during any retry.
+  storage.activeTrip.store.subscribe(storedTrip => {
+    const isUnfinished = storedTrip !== null && storedTrip.state !== 'ended';
+    if (isUnfinished && store.getState().isReady) trip.restoreTrip();
+  });
+
   return {
     store,
     async loadApp() {

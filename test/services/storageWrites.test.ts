@@ -77,6 +77,21 @@ test('a new default radius also replaces the last one used', async () => {
   });
 });
 
+test('a dismissed failure to write trip progress is not reported again', async () => {
+  const app = await launchTrip(3900);
+  const { storage } = app.services;
+  app.platform.storage.failsWrites = true;
+  await app.emitFix(3800);
+  await app.advanceSeconds(15);
+  expect(storage.store.getState().unsavedRecordNames).toEqual(['activeTrip']);
+
+  storage.dismissWriteFailure();
+  await app.emitFix(3700);
+  await app.advanceSeconds(15);
+
+  expect(storage.store.getState().unsavedRecordNames).toEqual([]);
+});
+
 describe('a failed write', () => {
   async function launchWithUnsavedPlace() {
     const app = await launchServices();

@@ -44,6 +44,7 @@ export function createStorageService(platform: Platform): StorageService {
   }));
   /** Every change retries a failed read, but a repeated result is not shown. */
   const lastReadResults = new Map<RecordName, ReadProblem | null>();
+  let lastTripWriteResult: boolean | null = null;
 
   function reportRead(
     recordName: RecordName,
@@ -62,10 +63,11 @@ export function createStorageService(platform: Platform): StorageService {
   }
 
   function reportWrite(recordName: RecordName, isWritten: boolean): void {
-    const wasWritten = !store
-      .getState()
-      .unsavedRecordNames.includes(recordName);
-    if (isWritten && wasWritten) return;
+    // Trip progress is written every 15 s, which would undo each dismissal.
+    if (recordName === 'activeTrip') {
+      if (isWritten === lastTripWriteResult) return;
+      lastTripWriteResult = isWritten;
+    }
     store.setState(({ unsavedRecordNames }) => {
       const others = unsavedRecordNames.filter(name => name !== recordName);
       return {
@@ -95,6 +97,7 @@ export function createStorageService(platform: Platform): StorageService {
     ...records,
     async synchronise() {
       lastReadResults.clear();
+      lastTripWriteResult = null;
       store.setState({ readProblems: [] });
       await Promise.all(
         Object.values(records).map(record => record.synchronise())
