@@ -24,15 +24,15 @@ export interface TripDraftState {
   draft: TripDraft | null;
   nameError: string | null;
   question: DraftQuestion | null;
-  /** The sheet's top edge, in points from the top of the screen. */
-  sheetTop: number | null;
+  /** Lets the map keep the pin above the sheet. */
+  sheetHeight: number;
 }
 
 export const CLOSED_DRAFT_STATE: TripDraftState = {
   draft: null,
   nameError: null,
   question: null,
-  sheetTop: null,
+  sheetHeight: 0,
 };
 
 const TripDraftContext = createContext<StoreApi<TripDraftState> | null>(null);

@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Snackbar } from '../components/Snackbar';
 import { useServices } from '../context/ServicesContext';
-import { SPACING } from '../theme/metrics';
 
 export function WriteFailureNotice(): ReactNode {
   const { storage } = useServices();
@@ -18,9 +17,9 @@ export function WriteFailureNotice(): ReactNode {
   if (!hasFailed) return null;
   return (
     <Snackbar
-      text="Couldn't save. Your changes last until Dozeline closes."
+      text="Couldn't save changes"
       action={{ label: 'Retry', onPress: () => void storage.synchronise() }}
-      position={{ top: top + SPACING.s }}
+      position={{ top }}
       onDismiss={storage.dismissWriteFailure}
     />
   );

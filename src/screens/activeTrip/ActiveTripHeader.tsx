@@ -1,5 +1,6 @@
 // The minimise button and the two status pills.
 
+import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
@@ -35,6 +36,11 @@ export function ActiveTripHeader({
     ({ isLocationOff, gpsStatus }) =>
       SIGNAL_BADGES[isLocationOff ? 'off' : gpsStatus]
   );
+  const isAtRisk = useTripStatus(
+    ({ isLocationOff, gpsStatus, minutesUntilAlarm }) =>
+      isLocationOff || (gpsStatus === 'lost' && minutesUntilAlarm === null)
+  );
+  const alarmColor = isAtRisk ? 'warning' : 'accent';
   const pillStyle = [styles.pill, { backgroundColor: colors.field }];
 
   return (
@@ -47,9 +53,13 @@ export function ActiveTripHeader({
         onPress={onMinimise}
       />
       <View style={pillStyle}>
-        <Icon icon={BellRing} color="accent" size={16} />
-        <AppText variant="badge" color="accent">
-          Alarm set
+        <Icon
+          icon={isAtRisk ? BellOff : BellRing}
+          color={alarmColor}
+          size={16}
+        />
+        <AppText variant="badge" color={alarmColor}>
+          {isAtRisk ? 'Alarm at risk' : 'Alarm set'}
         </AppText>
       </View>
       <View style={pillStyle}>

@@ -2,7 +2,10 @@
 
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import { useTripDraftStore } from '../../context/TripDraftContext';
@@ -16,9 +19,10 @@ export function MapScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const draftStore = useTripDraftStore();
   const isSheetOpen = useStore(draftStore, ({ draft }) => draft !== null);
-  const sheetTop = useStore(draftStore, state => state.sheetTop);
+  const sheetHeight = useStore(draftStore, state => state.sheetHeight);
   const [mapHeight, setMapHeight] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(0);
+  const heightBelowMap = useSafeAreaFrame().height - mapHeight;
   usePositionPolling();
 
   return (
@@ -29,7 +33,7 @@ export function MapScreen(): ReactNode {
       >
         <StopPickerMap
           topInset={headerHeight}
-          bottomInset={Math.max(0, mapHeight - (sheetTop ?? mapHeight))}
+          bottomInset={Math.max(0, sheetHeight - heightBelowMap)}
         />
         <View
           style={[styles.header, { paddingTop: insets.top }]}

@@ -18,7 +18,12 @@ export function EmptySection({ icon, text }: Props): ReactNode {
     <Card>
       <View style={styles.content}>
         <IconCircle icon={icon} size={48} />
-        <AppText variant="body" color="secondaryText" isCentred>
+        <AppText
+          variant="body"
+          color="secondaryText"
+          isCentred
+          style={styles.text}
+        >
           {text}
         </AppText>
       </View>
@@ -28,4 +33,5 @@ export function EmptySection({ icon, text }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   content: { alignItems: 'center', gap: SPACING.m, padding: SPACING.xl },
+  text: { maxWidth: 196 },
 });

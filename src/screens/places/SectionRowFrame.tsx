@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { RowSeparator } from '../../components/RowSeparator';
 import { useTheme } from '../../context/ThemeContext';
 import { CORNER_RADIUS } from '../../theme/metrics';
-import { getCardStyle } from '../../theme/surfaces';
 
 interface Props {
   isFirst: boolean;
@@ -23,9 +22,9 @@ export function SectionRowFrame({
     <View
       style={[
         styles.frame,
-        getCardStyle(colors),
-        isFirst ? styles.closedTop : styles.openTop,
-        isLast ? styles.closedBottom : styles.openBottom,
+        { backgroundColor: colors.card, borderColor: colors.border },
+        isFirst && styles.top,
+        isLast && styles.bottom,
       ]}
     >
       {!isFirst && <RowSeparator />}
@@ -35,14 +34,18 @@ export function SectionRowFrame({
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden' },
-  openTop: { borderTopWidth: 0 },
-  openBottom: { borderBottomWidth: 0 },
-  closedTop: {
+  frame: {
+    borderLeftWidth: StyleSheet.hairlineWidth,
+    borderRightWidth: StyleSheet.hairlineWidth,
+    overflow: 'hidden',
+  },
+  top: {
+    borderTopWidth: StyleSheet.hairlineWidth,
     borderTopLeftRadius: CORNER_RADIUS.card,
     borderTopRightRadius: CORNER_RADIUS.card,
   },
-  closedBottom: {
+  bottom: {
+    borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomLeftRadius: CORNER_RADIUS.card,
     borderBottomRightRadius: CORNER_RADIUS.card,
   },

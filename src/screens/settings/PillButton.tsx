@@ -1,7 +1,7 @@
 // The small filled button at the end of a settings row.
 
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../context/ThemeContext';
@@ -17,21 +17,20 @@ interface Props {
 export function PillButton({ text, label, onPress }: Props): ReactNode {
   const { colors } = useTheme();
   return (
-    <Touchable
-      label={label}
-      style={[styles.pill, { backgroundColor: colors.button }]}
-      onPress={onPress}
-    >
-      <AppText variant="chip" color="onButton" maxFontSizeMultiplier={1.4}>
-        {text}
-      </AppText>
+    <Touchable label={label} style={styles.target} onPress={onPress}>
+      <View style={[styles.pill, { backgroundColor: colors.button }]}>
+        <AppText variant="chip" color="onButton" maxFontSizeMultiplier={1.4}>
+          {text}
+        </AppText>
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  target: { justifyContent: 'center' },
   pill: {
-    justifyContent: 'center',
+    paddingVertical: 7,
     paddingHorizontal: SPACING.l,
     borderRadius: CORNER_RADIUS.pill,
   },

@@ -71,7 +71,7 @@ export function PreflightDialog(): ReactNode {
         <ConfirmDialog
           icon={MapPin}
           title={`You are already within ${formatRadius(prompt.radiusM)} of this stop`}
-          message="If you start now, the alarm rings straight away."
+          message="The alarm would ring straight away."
           confirmLabel="Start anyway"
           cancelLabel="Change distance"
           {...handlers}

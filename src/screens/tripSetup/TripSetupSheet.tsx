@@ -15,6 +15,8 @@ import { DraftQuestionDialog } from './DraftQuestionDialog';
 import { TripSetupFooter } from './TripSetupFooter';
 import { TripSetupForm } from './TripSetupForm';
 
+const HANDLE_HEIGHT = 24;
+
 export function TripSetupSheet(): ReactNode {
   const draft = useStore(useTripDraftStore(), state => state.draft);
   return draft && <OpenSheet draft={draft} />;
@@ -44,22 +46,16 @@ function OpenSheet({ draft }: { draft: TripDraft }): ReactNode {
           styles.handle,
           { backgroundColor: colors.border },
         ]}
+        handleStyle={styles.handleArea}
         footerComponent={TripSetupFooter}
-        onAnimate={(_fromIndex, toIndex, _fromTop, toTop) => {
-          if (toIndex === 0) {
-            draftStore.setState({ sheetTop: insets.top + SPACING.s + toTop });
-          }
-        }}
-        onChange={(index, top) => {
-          if (index === 0) {
-            draftStore.setState({ sheetTop: insets.top + SPACING.s + top });
-          }
-        }}
         onClose={closeDraft}
       >
         <BottomSheetScrollView
           enableFooterMarginAdjustment
           keyboardShouldPersistTaps="handled"
+          onContentSizeChange={(_width, height) =>
+            draftStore.setState({ sheetHeight: HANDLE_HEIGHT + height })
+          }
         >
           <TripSetupForm draft={draft} />
         </BottomSheetScrollView>
@@ -71,5 +67,6 @@ function OpenSheet({ draft }: { draft: TripDraft }): ReactNode {
 
 const styles = StyleSheet.create({
   background: { borderRadius: CORNER_RADIUS.sheet },
+  handleArea: { height: HANDLE_HEIGHT },
   handle: { width: 48 },
 });
