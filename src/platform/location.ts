@@ -20,7 +20,7 @@ export interface LocationSource {
   ): Promise<void>;
   /** Also cancels a `startWatch` call that has not resolved yet. */
   stopWatch(): void;
-  /** Resolves to true if location is switched on and the app may use it. */
+  /** Resolves to true if location is on and the app may use it precisely. */
   isAvailable(): Promise<boolean>;
   /** Calls `listener` whenever `isAvailable` may have changed. */
   subscribeToAvailability(listener: () => void): Unsubscribe;

@@ -205,6 +205,11 @@ describe.each(SYSTEMS)('availability on %s', os => {
 describe('on iOS', () => {
   beforeEach(() => launchPhone('ios'));
 
+  it('is unavailable once Precise Location is switched off', async () => {
+    phone.LocationSessionIOS.authorization.isPrecise = false;
+    await expect(location.isAvailable()).resolves.toBe(false);
+  });
+
   it('opens the background session before the watch', async () => {
     await location.startWatch(PRECISE_REQUEST, jest.fn());
     expectCalledInOrder(

@@ -45,6 +45,8 @@ export function createIosLocationSystem(
       const authorization = await locationSession.getAuthorization();
       return (
         authorization.areServicesEnabled &&
+        // Approximate fixes never count. Android kills the app on this change.
+        authorization.isPrecise &&
         isForegroundAuthorized(authorization)
       );
     },
