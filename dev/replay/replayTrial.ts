@@ -2,6 +2,7 @@
 
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import type { Settings } from '../../src/domain/settings';
+import type { TripStatus } from '../../src/domain/tripStatus';
 import { createServices } from '../../src/services/createServices';
 import { FakePlatform } from '../../test/fakes/fakePlatform';
 import type { Trial } from './trial';
@@ -14,14 +15,20 @@ export interface ReplayResult {
   watches: WatchRecord[];
 }
 
+export interface ReplayOptions {
+  settingsChanges?: Partial<Settings>;
+  /** Called after each second that ends without the alarm. */
+  onStatus?(timeS: number, status: TripStatus | null): void;
+}
+
 export async function replayTrial(
   trial: Trial,
-  settingsChanges: Partial<Settings> = {}
+  { settingsChanges = {}, onStatus }: ReplayOptions = {}
 ): Promise<ReplayResult> {
   const { id, destination, radiusM, durationS } = trial;
   const platform = new FakePlatform();
   const receiver = createTrialReceiver(platform, trial);
-  const { launch, preflight, settings } = createServices(platform);
+  const { launch, preflight, settings, trip } = createServices(platform);
   await launch.loadApp();
   settings.updateSettings(settingsChanges);
   await preflight.requestStart({ ...destination, radiusM, label: null });
@@ -35,6 +42,7 @@ export async function replayTrial(
     receiver.deliverRow(timeS);
     await flushPromises();
     if (platform.audio.playCount > 0) return { id, alarmS: timeS, watches };
+    onStatus?.(timeS, trip.store.getState().status);
   }
   return { id, alarmS: null, watches };
 }

@@ -92,7 +92,9 @@ test('dates a fix ageS before the clock, so a cached one is discarded', async ()
 test('runs with the default settings unless given changes', async () => {
   const trial = createTrial({ fixes: [createRow(0, 2000)], durationS: 600 });
   const withDefaults = await replayTrial(trial);
-  const withChanges = await replayTrial(trial, { backupAlarmEnabled: false });
+  const withChanges = await replayTrial(trial, {
+    settingsChanges: { backupAlarmEnabled: false },
+  });
 
   expect(withDefaults.alarmS).not.toBeNull();
   expect(withChanges.alarmS).toBeNull();
