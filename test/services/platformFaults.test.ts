@@ -136,6 +136,17 @@ describe.each(ASYNC_FAULTS)('a call that $faultName', ({ fault }) => {
     );
   });
 
+  test('in audio.play stops the loud notification once a retry plays', async () => {
+    const app = await launchTrip(2000);
+    spyOnCall(app.platform, 'audio.play').mockImplementationOnce(fault);
+
+    await app.emitFix(900);
+    await app.advanceSeconds(5);
+
+    expect(app.isSoundPlaying).toBe(true);
+    expect(listActiveResources(app.platform)).not.toContain('alarmFallback');
+  });
+
   test('in audio.play is reported by the test alarm', async () => {
     const app = await launchServices();
     spyOnCall(app.platform, 'audio.play').mockImplementation(fault);

@@ -13,8 +13,8 @@ const PLAY_TIMEOUT_MS = 3000;
 export interface PlaybackOptions {
   toneId: ToneId;
   vibrate: boolean;
-  /** Called on each failed attempt to start the sound. */
-  onSoundFailure(): void;
+  /** Called with the outcome of each attempt to start the sound. */
+  onSoundResult(hasFailed: boolean): void;
 }
 
 export interface AlarmPlayer {
@@ -41,11 +41,12 @@ export function createAlarmPlayer(platform: Platform): AlarmPlayer {
     callWithRetries(platform, 'audio.stop', () => audio.stop(), isPlaying);
   }
 
-  function handleSoundFailure(playback: Playback): void {
-    if (playback !== current) return;
+  function handleSoundResult(playback: Playback, hasStarted: boolean): void {
+    if (playback !== current || playback.isSoundPlaying) return;
+    playback.isSoundPlaying = hasStarted;
     // Vibration may be the only output left, so it overrides the setting.
-    playback.vibrate = true;
-    playback.onSoundFailure();
+    playback.vibrate ||= !hasStarted;
+    playback.onSoundResult(!hasStarted);
   }
 
   async function playSound(playback: Playback): Promise<void> {
@@ -53,8 +54,7 @@ export function createAlarmPlayer(platform: Platform): AlarmPlayer {
     const result = await callSafely(platform, 'audio.play', () =>
       audio.play(playback.toneId)
     );
-    if (result.ok) playback.isSoundPlaying = true;
-    else handleSoundFailure(playback);
+    handleSoundResult(playback, result.ok);
     // Playback that was slow to start can begin after Stop.
     if (!isPlaying()) stopSound();
   }
@@ -68,7 +68,7 @@ export function createAlarmPlayer(platform: Platform): AlarmPlayer {
     if (playback !== current) return;
     const attemptAgeMs = clock.getMonotonicMs() - playback.attemptStartMs;
     if (!playback.isSoundPlaying && attemptAgeMs >= PLAY_TIMEOUT_MS) {
-      handleSoundFailure(playback);
+      handleSoundResult(playback, false);
       void playSound(playback);
     }
     renewVibration(playback);

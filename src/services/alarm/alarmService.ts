@@ -21,7 +21,7 @@ export interface AlarmState {
 export interface AlarmService {
   store: StoreApi<AlarmState>;
   /** Rings until `stopTripAlarm`. Repeated calls change nothing. */
-  startTripAlarm(onSoundFailure: () => void): void;
+  startTripAlarm(onSoundResult: (hasFailed: boolean) => void): void;
   stopTripAlarm(): void;
   startSample(kind: SampleKind): void;
   stopSample(): void;
@@ -72,15 +72,15 @@ export function createAlarmService(
       player.start({
         toneId,
         vibrate: vibrate && sampleKind === 'testAlarm',
-        onSoundFailure: () => store.setState({ hasSampleFailed: true }),
+        onSoundResult: hasSampleFailed => store.setState({ hasSampleFailed }),
       });
       stopCountdown = startTicker(platform, () => updateCountdown(endMs));
     },
-    startTripAlarm(onSoundFailure) {
+    startTripAlarm(onSoundResult) {
       if (isTripAlarmActive) return;
       isTripAlarmActive = true;
       const { toneId, vibrate } = settings.store.getState();
-      player.start({ toneId, vibrate, onSoundFailure });
+      player.start({ toneId, vibrate, onSoundResult });
       clearSample();
     },
     stopTripAlarm() {

@@ -104,7 +104,11 @@ const essentialTripSchema = pointSchema.extend({
 function extractValidTrip(data: unknown): ActiveTrip | null {
   const essentials = essentialTripSchema.safeParse(data).data;
   if (!essentials) return null;
-  const newTrip = createTrip(essentials.id, { ...essentials, label: null }, 0);
+  const newTrip = createTrip(
+    essentials.id,
+    { ...essentials, label: null },
+    Date.now()
+  );
   return applyValidFields(tripSchema, newTrip, data);
 }
 

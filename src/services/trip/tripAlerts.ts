@@ -26,8 +26,8 @@ export function createTripAlerts(
 
   function startRinging(status: TripStatus): void {
     isRinging = true;
-    alarm.startTripAlarm(() => {
-      hasSoundFailed = true;
+    alarm.startTripAlarm(hasFailed => {
+      hasSoundFailed = hasFailed;
     });
     const title = `${getAlarmHeadline(status)}: ${getStopName(status)}`;
     const { toneId } = settings.store.getState();
