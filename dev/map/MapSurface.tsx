@@ -26,9 +26,9 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
     onPress?.(toCoordinates(unprojectPixel(camera, pixel)), null)
   );
 
-  function getOffset(coordinates: Coordinates): CSSProperties {
+  function getTransform(coordinates: Coordinates): CSSProperties {
     const { x, y } = projectPoint(camera, toPoint(coordinates));
-    return { left: x, top: y };
+    return { transform: `translate(${x}px, ${y}px)` };
   }
 
   return (
@@ -40,25 +40,24 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
     >
       <svg width="100%" height="100%">
         <Diagram camera={camera} />
+        {destination && (
+          <circle
+            style={getTransform(destination)}
+            r={(destination.radiusM / 1000) * camera.pixelsPerKm}
+            fill={colors.accentOverlay}
+            stroke={colors.accent}
+            strokeWidth={1.5}
+          />
+        )}
         <Stops
           camera={camera}
           size={size}
+          topInset={props.topInset}
           onPress={onPress && (stop => onPress(toCoordinates(stop), stop.name))}
         />
       </svg>
-      {destination && (
-        <div
-          className="map-overlay map-alert-circle"
-          style={{
-            ...getOffset(destination),
-            width: ((2 * destination.radiusM) / 1000) * camera.pixelsPerKm,
-            backgroundColor: colors.accentOverlay,
-            borderColor: colors.accent,
-          }}
-        />
-      )}
       {position && (
-        <div className="map-overlay" style={getOffset(position)}>
+        <div className="map-overlay" style={getTransform(position)}>
           <PositionDot isStale={isPositionStale} />
         </div>
       )}
@@ -66,7 +65,7 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
         <div
           key={`${destination.lat},${destination.lon}`}
           className="map-overlay map-pin"
-          style={getOffset(destination)}
+          style={getTransform(destination)}
         >
           <DestinationPin />
         </div>

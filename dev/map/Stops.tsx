@@ -11,6 +11,7 @@ import {
 } from './network';
 
 const MIN_LABELLED_PIXELS_PER_KM = 22;
+const LABEL_HALF_HEIGHT = 6;
 const MAX_TOUCH_RADIUS = 22;
 const TOUCH_RADIUS_KM = 0.6;
 
@@ -19,6 +20,7 @@ const LABEL_POSITIONS: Record<LabelSide, SVGProps<SVGTextElement>> = {
   right: { x: 14, y: 4 },
   topLeft: { x: -10, y: -7, textAnchor: 'end' },
   topRight: { x: 14, y: -13 },
+  bottomRight: { x: 10, y: 15 },
 };
 
 const STOP_LINE_IDS = new Map(
@@ -28,10 +30,16 @@ const STOP_LINE_IDS = new Map(
 interface StopsProps {
   camera: Camera;
   size: Size;
+  topInset: number;
   onPress?: (stop: Stop) => void;
 }
 
-export function Stops({ camera, size, onPress }: StopsProps): ReactElement {
+export function Stops({
+  camera,
+  size,
+  topInset,
+  onPress,
+}: StopsProps): ReactElement {
   const touchRadius = Math.min(
     MAX_TOUCH_RADIUS,
     TOUCH_RADIUS_KM * camera.pixelsPerKm
@@ -59,6 +67,10 @@ export function Stops({ camera, size, onPress }: StopsProps): ReactElement {
         const { x, y } = projectPoint(camera, stop);
         if (x < 0 || y < 0 || x > size.width || y > size.height) return null;
         const isInterchange = stop === INTERCHANGE;
+        // A label under the app's chips or banner would show in fragments.
+        const hasLabel =
+          camera.pixelsPerKm >= MIN_LABELLED_PIXELS_PER_KM &&
+          y > topInset + LABEL_HALF_HEIGHT;
         return (
           <g
             key={stop.name}
@@ -69,7 +81,7 @@ export function Stops({ camera, size, onPress }: StopsProps): ReactElement {
           >
             <circle r={touchRadius} fill="transparent" />
             <circle className="map-stop-marker" r={isInterchange ? 7 : 5.5} />
-            {camera.pixelsPerKm >= MIN_LABELLED_PIXELS_PER_KM && (
+            {hasLabel && (
               <text {...LABEL_POSITIONS[stop.labelSide]}>{stop.name}</text>
             )}
           </g>

@@ -81,6 +81,8 @@
 
 .map-overlay {
   position: absolute;
+  top: 0;
+  left: 0;
   display: flex;
   translate: -50% -50%;
 }
@@ -88,13 +90,6 @@
 .map-overlay,
 .map-overlay * {
   pointer-events: none !important;
-}
-
-.map-alert-circle {
-  box-sizing: border-box;
-  aspect-ratio: 1;
-  border: 1.5px solid;
-  border-radius: 50%;
 }
 
 .map-pin {

@@ -3,7 +3,8 @@
 
 import type { Point } from './projection';
 
-export type LabelSide = 'left' | 'right' | 'topLeft' | 'topRight';
+export type LabelSide =
+  'left' | 'right' | 'topLeft' | 'topRight' | 'bottomRight';
 
 export interface Stop extends Point {
   name: string;
@@ -57,7 +58,7 @@ export const LINES: Line[] = [
       { x: 0, y: -1.3 },
       INTERCHANGE,
       { x: 0, y: 1.2 },
-      { x: 1.2, y: 2.4, name: 'Museum', labelSide: 'topLeft' },
+      { x: 1.2, y: 2.4, name: 'Museum', labelSide: 'bottomRight' },
       { x: 2.4, y: 3.6 },
       { x: 2.4, y: 4.39, name: 'Central Station', labelSide: 'left' },
       { x: 2.4, y: 6.7, name: 'University', labelSide: 'left' },

@@ -2,7 +2,7 @@
 // destination of the trip being tracked.
 
 import type { Coordinates } from '../../src/domain/geo';
-import { measureDistance, toPoint, type Point } from '../map/projection';
+import { toPoint, type Point } from '../map/projection';
 import { useControls } from './controls';
 import type { PreviewPlatform } from './previewPlatform';
 import { moveToward } from './route';
@@ -76,15 +76,14 @@ export class Simulation {
     clock.runDueTimers();
   }
 
-  /** Returns null while the vehicle stands still. */
+  /** Returns null unless the vehicle is riding to a trip's destination. */
   private findTarget(): Point | null {
     const destination = this.getDestination();
-    if (!destination || !useControls.getState().isRiding) return null;
-    const target = toPoint(destination);
-    const { position } = worldStore.getState();
-    return measureDistance(position, target) > 0 ? target : null;
+    const { isRiding } = useControls.getState();
+    return destination && isRiding ? toPoint(destination) : null;
   }
 
+  /** An alarm, a test alarm and a tone preview all play in real time. */
   private getSpeedUp(): number {
     const isSilent = this.platform.audio.playingToneId === null;
     return isSilent && this.findTarget() ? useControls.getState().speedUp : 1;
