@@ -1,11 +1,13 @@
 // Draws the simulated city's grid, river and transit lines.
 
 import { useId, type ReactElement } from 'react';
-import { projectPoint, type Camera } from './camera';
+import { getSymbolScale, projectPoint, type Camera } from './camera';
 import { LINES, RIVER } from './network';
 import { measureDistance, movePoint, type Point } from './projection';
 
 const RIVER_WIDTH_KM = 0.55;
+const LINE_WIDTH = 6;
+const CASING_WIDTH = 10;
 const BEND_LENGTH_KM = 0.45;
 const MIN_GRID_CELL_SIZE = 24;
 
@@ -63,8 +65,16 @@ export function Diagram({ camera }: DiagramProps): ReactElement {
       />
       {LINES.map(({ id, vertices }) => (
         <g key={id} data-line={id}>
-          <path className="map-line-casing" d={buildPath(camera, vertices)} />
-          <path className="map-line" d={buildPath(camera, vertices)} />
+          <path
+            className="map-line-casing"
+            d={buildPath(camera, vertices)}
+            strokeWidth={CASING_WIDTH * getSymbolScale(camera)}
+          />
+          <path
+            className="map-line"
+            d={buildPath(camera, vertices)}
+            strokeWidth={LINE_WIDTH * getSymbolScale(camera)}
+          />
         </g>
       ))}
     </g>

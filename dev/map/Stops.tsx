@@ -1,7 +1,7 @@
 // Draws the named stops that are in view. With `onPress`, each is a button.
 
 import type { ReactElement, SVGProps } from 'react';
-import { projectPoint, type Camera, type Size } from './camera';
+import { getSymbolScale, projectPoint, type Camera, type Size } from './camera';
 import {
   INTERCHANGE,
   LINES,
@@ -80,7 +80,11 @@ export function Stops({
             {...getButtonProps(stop)}
           >
             <circle r={touchRadius} fill="transparent" />
-            <circle className="map-stop-marker" r={isInterchange ? 7 : 5.5} />
+            <circle
+              className="map-stop-marker"
+              r={isInterchange ? 7 : 5.5}
+              transform={`scale(${getSymbolScale(camera)})`}
+            />
             {hasLabel && (
               <text {...LABEL_POSITIONS[stop.labelSide]}>{stop.name}</text>
             )}

@@ -6,6 +6,8 @@ import { toPoint, type Point } from './projection';
 const MIN_PIXELS_PER_KM = 2;
 const MAX_PIXELS_PER_KM = 600;
 const MIN_FIT_SIZE = 48;
+const FULL_SYMBOL_PIXELS_PER_KM = 32;
+const MIN_SYMBOL_SCALE = 0.4;
 
 export interface Camera {
   /** The pixel at which the plane's origin is drawn. */
@@ -49,6 +51,12 @@ export function fitCamera(
     y: topInset + visibleHeight / 2 + centre.y * pixelsPerKm,
     pixelsPerKm,
   };
+}
+
+/** Lines and stops shrink as the camera zooms out, so that they stay apart. */
+export function getSymbolScale({ pixelsPerKm }: Camera): number {
+  const scale = pixelsPerKm / FULL_SYMBOL_PIXELS_PER_KM;
+  return Math.min(1, Math.max(MIN_SYMBOL_SCALE, scale));
 }
 
 export function panCamera(camera: Camera, from: Point, to: Point): Camera {

@@ -46,12 +46,10 @@
 
 .map-line-casing {
   stroke: light-dark(#fff, #1d1f22);
-  stroke-width: 10;
 }
 
 .map-line {
   stroke: currentcolor;
-  stroke-width: 6;
 }
 
 .map-stop[role='button'] {

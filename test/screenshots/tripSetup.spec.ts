@@ -38,9 +38,9 @@ test('setup-distance-unknown', async ({ app }) => {
 
 test('setup-keyboard', async ({ app }) => {
   await app.launchApp();
-  await app.pickStop();
-  await app.phone.getByLabel('Label').click();
   await app.reserveKeyboardSpace();
+  await app.pickStop('Museum');
+  await app.phone.getByLabel('Label').click();
   await expect(app.phone.getByLabel('Label')).toBeInViewport();
 });
 
