@@ -1,6 +1,6 @@
 // Text in one of the theme's styles and colours.
 
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import type { ColorName } from '../theme/colors';
@@ -12,11 +12,19 @@ interface Props extends TextProps {
   isCentred?: boolean;
 }
 
+/** Keeps a line from breaking between a distance and its unit. */
+function bindDistanceUnits(child: ReactNode): ReactNode {
+  return typeof child === 'string'
+    ? child.replace(/(\d) (k?m)\b/g, '$1\u00A0$2')
+    : child;
+}
+
 export function AppText({
   variant,
   color = 'text',
   isCentred = false,
   style,
+  children,
   ...textProps
 }: Props): ReactNode {
   const { colors } = useTheme();
@@ -30,7 +38,9 @@ export function AppText({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {Children.map(children, bindDistanceUnits)}
+    </Text>
   );
 }
 

@@ -16,14 +16,14 @@ export function HouseBanner(): ReactNode {
   const { colors } = useTheme();
   return (
     <Touchable
-      label="Ad: Know someone who naps on the train? Share Dozeline with them"
+      label="Ad: Know a sleepy commuter? Share Dozeline with them"
       style={styles.banner}
       onPress={() => void Share.share({ message: SHARE_MESSAGE })}
     >
       <IconCircle icon={Share2} />
       <View style={styles.text}>
-        <AppText variant="badge" maxFontSizeMultiplier={1.3}>
-          Know someone who naps on the train?
+        <AppText variant="chip" maxFontSizeMultiplier={1.3}>
+          Know a sleepy commuter?
         </AppText>
         <AppText
           variant="detail"

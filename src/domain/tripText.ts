@@ -10,7 +10,7 @@ export interface Message {
 
 export const LOCATION_OFF_MESSAGE: Message = {
   title: "Location is off – your alarm can't work",
-  body: 'Turn it back on so that Dozeline can follow your trip.',
+  body: 'Turn it back on to be woken.',
 };
 
 export function getStopName({ label }: { label: string | null }): string {

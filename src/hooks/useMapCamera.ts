@@ -1,7 +1,7 @@
 // Chooses what the main map shows. The camera does not follow each fix, which
 // would fight the passenger's own panning.
 
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { computeDistanceM, type Circle } from '../domain/geo';
 import { computeViewport } from '../domain/viewport';
@@ -43,12 +43,11 @@ export function useMapCamera(destination: Circle | null): MapCamera {
     return computeViewport(destination, isNear ? centre : null);
   }, [centre, destination]);
 
-  return {
-    viewport,
-    recentreCamera() {
-      const { fix } = position.store.getState();
-      // A copy moves the camera even if the fix is the same one.
-      setCentre(fix && { ...fix });
-    },
-  };
+  const recentreCamera = useCallback(() => {
+    const { fix } = position.store.getState();
+    // A copy moves the camera even if the fix is the same one.
+    setCentre(fix && { ...fix });
+  }, [position]);
+
+  return { viewport, recentreCamera };
 }

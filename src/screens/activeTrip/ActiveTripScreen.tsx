@@ -10,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { useServices } from '../../context/ServicesContext';
 import { useBackPress } from '../../hooks/useBackPress';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { SPACING } from '../../theme/metrics';
 import { ActiveTripHeader } from './ActiveTripHeader';
 import { LiveDistance } from './LiveDistance';
@@ -21,6 +22,7 @@ import { TripMap } from './TripMap';
 export function ActiveTripScreen(): ReactNode {
   const { trip } = useServices();
   const paddingBottom = useBottomPadding();
+  const gap = useIsCompact() ? SPACING.s : SPACING.m;
   const [isConfirming, setIsConfirming] = useState(false);
 
   function handleMinimise(): void {
@@ -32,7 +34,7 @@ export function ActiveTripScreen(): ReactNode {
     <Screen>
       <ActiveTripHeader onMinimise={handleMinimise} />
       <ScrollView
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, { gap }]}
         alwaysBounceVertical={false}
       >
         <LiveDistance />
@@ -41,7 +43,7 @@ export function ActiveTripScreen(): ReactNode {
         <TripMap />
         <TrackingDetails />
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom }]}>
+      <View style={[styles.footer, { paddingTop: gap, paddingBottom }]}>
         <Button
           label="Cancel trip"
           variant="secondaryDestructive"
@@ -65,6 +67,6 @@ export function ActiveTripScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.m, paddingHorizontal: SPACING.l },
-  footer: { paddingHorizontal: SPACING.l, paddingTop: SPACING.m },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.l },
+  footer: { paddingHorizontal: SPACING.l },
 });

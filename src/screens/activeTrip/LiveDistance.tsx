@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.m,
-    paddingVertical: SPACING.xl,
+    minHeight: 96,
   },
   searchingText: { flex: 1 },
 });

@@ -41,7 +41,7 @@ export function TripMap(): ReactNode {
 const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
-    minHeight: 140,
+    minHeight: 116,
     borderRadius: CORNER_RADIUS.card,
     overflow: 'hidden',
   },

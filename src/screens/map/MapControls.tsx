@@ -2,12 +2,13 @@
 
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useCanLocate } from '../../hooks/usePositionPolling';
 import { CORNER_RADIUS, MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { getFloatingStyle } from '../../theme/surfaces';
@@ -17,9 +18,14 @@ interface Props {
   onRecentre: () => void;
 }
 
-export function MapControls({ hasPosition, onRecentre }: Props): ReactNode {
+/** Memoised, because its parent renders on every fix. */
+export const MapControls = memo(function MapControls({
+  hasPosition,
+  onRecentre,
+}: Props): ReactNode {
   const { colors } = useTheme();
   const isLocating = useCanLocate() && !hasPosition;
+  const isCompact = useIsCompact();
   const floatingStyle = getFloatingStyle(colors);
 
   return (
@@ -27,7 +33,7 @@ export function MapControls({ hasPosition, onRecentre }: Props): ReactNode {
       <View style={[styles.hint, floatingStyle]}>
         <Icon icon={MapPin} color="accent" size={18} />
         <AppText
-          variant="chip"
+          variant={isCompact ? 'badge' : 'chip'}
           style={styles.hintText}
           maxFontSizeMultiplier={1.4}
         >
@@ -52,7 +58,7 @@ export function MapControls({ hasPosition, onRecentre }: Props): ReactNode {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   controls: {

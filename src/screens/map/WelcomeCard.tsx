@@ -20,7 +20,7 @@ export function WelcomeCard({ onAllowLocation }: Props): ReactNode {
   return (
     <View style={[styles.card, getFloatingStyle(colors)]}>
       <View style={styles.heading}>
-        <IconCircle icon={Moon} size={44} />
+        <IconCircle icon={Moon} size={36} />
         <AppText
           role="heading"
           variant="title"

@@ -17,7 +17,7 @@ export function ClearRecentsButton(): ReactNode {
         <ConfirmDialog
           icon={Trash}
           title="Clear your recent stops?"
-          message="Your saved places stay as they are."
+          message="Your saved places are kept."
           confirmLabel="Clear"
           isDestructive
           onConfirm={recentStops.clearStops}
