@@ -3,20 +3,24 @@
 
 import { isAccuracyUsable } from './locationFix';
 
-/** Long enough to smooth out noise, and shorter than a run between stations. */
-const SPEED_WINDOW_S = 60;
+/** Long enough to smooth out noise, and short enough to catch a top speed. */
+const SPEED_WINDOW_S = 30;
 /** The shortest span that gives a speed. It also bounds the window's size. */
 const SAMPLE_SPACING_S = 15;
 /** Below walking pace, the vehicle is waiting or heading elsewhere. */
 const MIN_CLOSING_SPEED_MPS = 1;
 /** A typical run between two stations, and the longest ordinary stop at one. */
 const STATION_RUN_S = 120;
-/** A slow metro's straight-line average, stops included: 23 km/h. */
-const DEFAULT_SPEED_MPS = 6.5;
+/** A slow metro's straight-line average, stops included: 22 km/h. */
+const DEFAULT_SPEED_MPS = 6;
+/** A past speed beyond this multiple of the average belongs to another road. */
+const MAX_PEAK_RATIO = 2;
 /** Ringing early costs minutes of sleep, but ringing late costs the stop. */
 const SPEED_SAFETY_FACTOR = 1.2;
 /** Android reports a 68% error radius. Twice that covers nearly every fix. */
 const ERROR_BOUND_FACTOR = 2;
+/** The margin for an ignored fix, whose error bound can span the whole trip. */
+const IGNORED_FIX_LEAD_S = 45;
 /** A longer step away from the stop may be an old position that is repeated. */
 const MAX_BACKWARD_STEP_M = 1000;
 
@@ -33,7 +37,7 @@ interface Progress {
 
 export interface ArrivalEstimate {
   latest: DistanceSample;
-  /** At most five spaced samples that cover the speed window, oldest first. */
+  /** At most three spaced samples that cover the speed window, oldest first. */
   window: DistanceSample[];
   /** A backward jump that no later sample has confirmed or disproved. */
   outlier: DistanceSample | null;
@@ -64,11 +68,7 @@ export function addSample(
   sample: DistanceSample
 ): ArrivalEstimate {
   if (!isAccuracyUsable(sample.accuracyM)) {
-    // An ignored fix only shows a vehicle that outruns the estimate. It is too
-    // inaccurate for the average, and often too old to delay the alarm.
-    return isAheadOfEstimate(estimate, sample)
-      ? { ...acceptSample(estimate, sample), progress: estimate.progress }
-      : estimate;
+    return addIgnoredSample(estimate, sample);
   }
   if (computeCertainGainM(estimate.latest, sample) >= -MAX_BACKWARD_STEP_M) {
     return acceptSample(estimate, sample);
@@ -104,10 +104,9 @@ export function predictEarliestCrossingMs(
   radiusM: number
 ): number {
   const { timeMs, distanceM, accuracyM } = estimate.latest;
-  // An ignored fix's error bound can span the whole trip.
-  const errorM = isAccuracyUsable(accuracyM)
-    ? ERROR_BOUND_FACTOR * accuracyM
-    : 0;
+  const isUsable = isAccuracyUsable(accuracyM);
+  const errorM = isUsable ? ERROR_BOUND_FACTOR * accuracyM : 0;
+  const leadS = isUsable ? 0 : IGNORED_FIX_LEAD_S;
   const remainingM = distanceM - errorM - radiusM;
   // In a tunnel, a vehicle that was slow has left the traffic behind.
   const sustainedSpeedMps =
@@ -117,21 +116,30 @@ export function predictEarliestCrossingMs(
   const runM = Math.min(remainingM, runSpeedMps * STATION_RUN_S);
   const durationS =
     runM / runSpeedMps + (remainingM - runM) / sustainedSpeedMps;
-  return timeMs + 1000 * durationS;
+  return timeMs + 1000 * (durationS - leadS);
 }
 
 function getAverageSpeedMps({ progress }: ArrivalEstimate): number {
   return Math.max(progress.gainM / progress.durationS, MIN_CLOSING_SPEED_MPS);
 }
 
-function isAheadOfEstimate(
+/**
+ * An ignored fix counts only if it proves progress and brings the alarm forward,
+ * because it is often an old position. It is too inaccurate for the average.
+ */
+function addIgnoredSample(
   estimate: ArrivalEstimate,
-  { timeMs, distanceM, accuracyM }: DistanceSample
-): boolean {
-  return (
-    distanceM + ERROR_BOUND_FACTOR * accuracyM < estimate.latest.distanceM &&
-    timeMs < predictEarliestCrossingMs(estimate, distanceM)
-  );
+  sample: DistanceSample
+): ArrivalEstimate {
+  const maxDistanceM = sample.distanceM + ERROR_BOUND_FACTOR * sample.accuracyM;
+  if (maxDistanceM >= estimate.latest.distanceM) return estimate;
+  const next = {
+    ...acceptSample(estimate, sample),
+    progress: estimate.progress,
+  };
+  const isEarlier =
+    predictEarliestCrossingMs(next, 0) < predictEarliestCrossingMs(estimate, 0);
+  return isEarlier ? next : estimate;
 }
 
 function acceptSample(
@@ -149,10 +157,11 @@ function acceptSample(
     return { ...next, lastClosingMs: null };
   }
   if (speedMps < MIN_CLOSING_SPEED_MPS) return next;
-  const { latest, progress } = estimate;
+  const { latest, peakSpeedMps, progress } = estimate;
+  const peakLimitMps = MAX_PEAK_RATIO * getAverageSpeedMps(estimate);
   return {
     ...next,
-    peakSpeedMps: Math.max(estimate.peakSpeedMps, speedMps),
+    peakSpeedMps: Math.max(speedMps, Math.min(peakSpeedMps, peakLimitMps)),
     progress: {
       gainM: progress.gainM + latest.distanceM - sample.distanceM,
       durationS: progress.durationS + getElapsedS(latest, sample),
