@@ -1,4 +1,4 @@
-// A floating message with an optional action. Its parent positions it.
+// A short message with an optional action. Its parent positions it.
 
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
@@ -17,16 +17,11 @@ import { TextButton } from './TextButton';
 interface Props {
   text: string;
   action?: { label: string; onPress: () => void };
-  position: Pick<ViewStyle, 'top' | 'bottom'>;
+  style: ViewStyle;
   onDismiss: () => void;
 }
 
-export function Snackbar({
-  text,
-  action,
-  position,
-  onDismiss,
-}: Props): ReactNode {
+export function Snackbar({ text, action, style, onDismiss }: Props): ReactNode {
   const { colors } = useTheme();
   const surface = {
     backgroundColor: colors.toast,
@@ -40,7 +35,7 @@ export function Snackbar({
   }
 
   return (
-    <View style={[styles.snackbar, surface, position]}>
+    <View style={[styles.snackbar, surface, style]}>
       <AppText role="alert" variant="body" color="onToast" style={styles.text}>
         {text}
       </AppText>
@@ -63,9 +58,7 @@ export function Snackbar({
 
 const styles = StyleSheet.create({
   snackbar: {
-    position: 'absolute',
-    left: SPACING.l,
-    right: SPACING.l,
+    marginHorizontal: SPACING.l,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

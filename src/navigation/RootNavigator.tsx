@@ -49,28 +49,29 @@ export function RootNavigator(): ReactNode {
           scheme === 'dark' || isAlarming ? 'light-content' : 'dark-content'
         }
       />
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: 'fade' }}
-      >
-        {isAlarming && (
-          <Stack.Screen
-            name="Alarm"
-            component={AlarmScreen}
-            options={{ animation: 'none' }}
-          />
-        )}
-        {isTripOpen && (
-          <Stack.Screen
-            name="ActiveTrip"
-            component={ActiveTripScreen}
-            options={{ animation: 'slide_from_bottom' }}
-          />
-        )}
-        {!isAlarming && !isTripOpen && (
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-        )}
-      </Stack.Navigator>
-      {!isAlarming && <WriteFailureNotice />}
+      <WriteFailureNotice>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, animation: 'fade' }}
+        >
+          {isAlarming && (
+            <Stack.Screen
+              name="Alarm"
+              component={AlarmScreen}
+              options={{ animation: 'none' }}
+            />
+          )}
+          {isTripOpen && (
+            <Stack.Screen
+              name="ActiveTrip"
+              component={ActiveTripScreen}
+              options={{ animation: 'slide_from_bottom' }}
+            />
+          )}
+          {!isAlarming && !isTripOpen && (
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+          )}
+        </Stack.Navigator>
+      </WriteFailureNotice>
     </NavigationContainer>
   );
 }

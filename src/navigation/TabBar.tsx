@@ -81,7 +81,7 @@ export function TabBar({
       {toast && (
         <Snackbar
           {...toast}
-          position={{ bottom: height + SPACING.s }}
+          style={{ ...styles.toast, bottom: height + SPACING.s }}
           onDismiss={() => setToast(null)}
         />
       )}
@@ -90,6 +90,7 @@ export function TabBar({
 }
 
 const styles = StyleSheet.create({
+  toast: { position: 'absolute', left: 0, right: 0 },
   tabList: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
   tab: {
     flex: 1,

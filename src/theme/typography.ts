@@ -2,7 +2,7 @@
 
 import type { TextStyle } from 'react-native';
 
-export const FONTS = {
+const FONTS = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',
   semiBold: 'Inter-SemiBold',

@@ -21,7 +21,7 @@ export function ResumeDialog({ interruptedTrip }: Props): ReactNode {
       icon={BellOff}
       tint="warning"
       title="Resume your trip?"
-      message={`You set off for ${label ?? 'your stop'} ${age} ago. Dozeline was closed, so the alarm won't ring unless you resume.`}
+      message={`Your trip to ${label ?? 'your stop'} began ${age} ago. Dozeline was closed, so the alarm won't ring unless you resume.`}
       actions={[
         { label: 'Resume', onPress: () => void preflight.requestResume() },
         {

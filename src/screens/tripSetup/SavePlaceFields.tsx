@@ -69,7 +69,7 @@ export function SavePlaceFields({ draft }: { draft: TripDraft }): ReactNode {
         <WarningBanner
           icon={TriangleAlert}
           title={`You have ${MAX_PLACE_COUNT} saved places`}
-          body="Delete one in Places to save another."
+          body="Delete one to save another."
         />
       )}
     </View>

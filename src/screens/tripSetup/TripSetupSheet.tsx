@@ -3,7 +3,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useTheme } from '../../context/ThemeContext';
 import { useTripDraftStore } from '../../context/TripDraftContext';
@@ -25,6 +28,7 @@ export function TripSetupSheet(): ReactNode {
 function OpenSheet({ draft }: { draft: TripDraft }): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { height } = useSafeAreaFrame();
   const draftStore = useTripDraftStore();
   const { closeDraft } = useTripDraftActions();
   const background = {
@@ -37,7 +41,9 @@ function OpenSheet({ draft }: { draft: TripDraft }): ReactNode {
     <>
       <BottomSheet
         accessible={false}
-        topInset={insets.top + SPACING.s}
+        topInset={insets.top}
+        // The sheet ignores a resize that would move it to its very top.
+        maxDynamicContentSize={height - insets.top - SPACING.s}
         // A swipe cannot be taken back to ask about unsaved text.
         enablePanDownToClose={!draft.hasUnsavedName}
         keyboardBlurBehavior="restore"
