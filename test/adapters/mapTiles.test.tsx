@@ -171,6 +171,25 @@ describe('the camera', () => {
     expect(mockAnimateToRegion).toHaveBeenCalledTimes(1);
   });
 
+  it('moves to the pin again when Android recreates the map', () => {
+    renderReadyMap();
+    updateMap({ destination: CIRCLE });
+
+    emitMapEvent('mapReady');
+    jest.runOnlyPendingTimers();
+
+    expect(mockAnimateToRegion).toHaveBeenCalledTimes(1);
+  });
+
+  it('stays still when Android recreates a map that has no pin', () => {
+    renderReadyMap();
+
+    emitMapEvent('mapReady');
+    jest.runOnlyPendingTimers();
+
+    expect(mockAnimateToRegion).not.toHaveBeenCalled();
+  });
+
   it('stays still when only the position changes', () => {
     renderReadyMap();
     updateMap({ position: { lat: 51, lon: 0 } });

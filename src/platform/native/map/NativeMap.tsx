@@ -33,28 +33,30 @@ export function NativeMap({
   const { scheme } = useTheme();
   const durationMs = useReducedMotion() ? 0 : CAMERA_DURATION_MS;
   const mapRef = useRef<MapView>(null);
-  const [isReady, setIsReady] = useState(false);
+  const [readyCount, setReadyCount] = useState(0);
   const [initialRegion] = useState(() =>
     viewport ? computeRegion(viewport) : undefined
   );
   const isInteractive = onPress !== undefined;
 
   useEffect(() => {
-    if (!isReady || !viewport) return;
+    if (readyCount === 0 || !viewport) return;
     // Android runs a command before the prop updates of the same frame, and a
     // new mapPadding cancels the camera's animation.
     const frameId = requestAnimationFrame(() =>
       mapRef.current?.animateToRegion(computeRegion(viewport), durationMs)
     );
     return () => cancelAnimationFrame(frameId);
-  }, [isReady, viewport, topInset, bottomInset, height, durationMs]);
+  }, [readyCount, viewport, topInset, bottomInset, height, durationMs]);
 
   function reportPress(coordinate: LatLng, name: string | null): void {
     onPress?.({ lat: coordinate.latitude, lon: coordinate.longitude }, name);
   }
 
   function handleReady(): void {
-    setIsReady(true);
+    // Android recreates the map whenever its tab is shown again, which drops a
+    // camera move to a pin that was picked on another tab.
+    if (readyCount === 0 || destination) setReadyCount(count => count + 1);
     // Apple Maps never emits onMapLoaded.
     if (Platform.OS === 'ios') onLoad();
   }
