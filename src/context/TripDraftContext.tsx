@@ -50,6 +50,10 @@ export function TripDraftProvider({
       trip.store.subscribe(({ status }, previous) => {
         const hasTripStarted = status?.id !== previous.status?.id;
         if (hasTripStarted) store.setState(CLOSED_DRAFT_STATE);
+        // An alarm unmounts the sheet. A dialog that later mounted together
+        // with the sheet would not receive Back.
+        const hasStateChanged = status?.state !== previous.status?.state;
+        if (hasStateChanged) store.setState({ question: null });
       }),
     [trip, store]
   );

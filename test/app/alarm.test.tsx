@@ -94,6 +94,30 @@ describe('Stop is the only button when the alarm interrupts', () => {
   });
 });
 
+describe('after an alarm interrupts a question about the Trip Setup form', () => {
+  async function interruptQuestion() {
+    const app = await renderTrip(2000);
+    await pressButton('Minimise trip');
+    await tapMap();
+    await enterText('Label', 'Harbour');
+    await pressButton('Close');
+    await app.emitFix(900);
+    await pressButton('Stop');
+  }
+
+  test('the question is withdrawn', async () => {
+    await interruptQuestion();
+
+    expect(queryButton('Discard')).toBeNull();
+  });
+
+  test('the typed label is kept', async () => {
+    await interruptQuestion();
+
+    expect(screen.getByLabelText('Label')).toHaveDisplayValue('Harbour');
+  });
+});
+
 test('edge case 17: the alarm outlasts the test alarm that it interrupts', async () => {
   const app = await renderTrip(2000);
   await pressButton('Minimise trip');
