@@ -1,4 +1,4 @@
-// The root component: providers round the navigator. It shows nothing, and so
+// The root component: providers around the navigator. It shows nothing, and so
 // leaves the native splash screen up, until the stored data has loaded.
 
 import { useEffect, type ReactNode } from 'react';
@@ -31,6 +31,8 @@ export function App({ services, views }: Props): ReactNode {
   useEffect(() => {
     if (isReady) device.hideSplashScreen();
   }, [device, isReady]);
+  // A trip can outlive Android's activity, and the next one opens on it.
+  useEffect(() => () => trip.setMinimised(false), [trip]);
 
   if (!isReady) return null;
   return (

@@ -63,6 +63,38 @@ describe('after a kill', () => {
   });
 });
 
+describe('when the UI mounts again in a running process', () => {
+  test('an armed trip opens without a question', async () => {
+    const app = await renderTrip(6000);
+    screen.unmount();
+
+    await app.mountApp();
+
+    expect(queryButton('Cancel trip')).toBeOnTheScreen();
+  });
+
+  test('a minimised trip opens too', async () => {
+    const app = await renderTrip(6000);
+    await pressButton('Minimise trip');
+    screen.unmount();
+
+    await app.mountApp();
+
+    expect(queryButton('Cancel trip')).toBeOnTheScreen();
+  });
+
+  test('Stop silences an alarm that began meanwhile', async () => {
+    const app = await renderTrip(2000);
+    screen.unmount();
+    await app.emitFix(900);
+    await app.mountApp();
+
+    await pressButton('Stop');
+
+    expect(app.isSoundPlaying).toBe(false);
+  });
+});
+
 describe('stored data', () => {
   test.each([
     ['{"version":1,"data":[', /saved places was damaged/],

@@ -39,6 +39,12 @@ export class AppHarness extends ServiceHarness {
     return runAndFlush(() => super.advanceSeconds(durationS));
   }
 
+  /** Mounts the UI over the same services, as a new Android activity does. */
+  async mountApp(views = TEST_VIEWS): Promise<void> {
+    render(<App services={this.services} views={views} />);
+    await runAndFlush();
+  }
+
   override killAndRelaunch(downtimeS?: number): Promise<AppHarness> {
     screen.unmount();
     return renderApp({ platform: this.killProcess(downtimeS) });
@@ -53,8 +59,7 @@ export async function renderApp({
 } = {}): Promise<AppHarness> {
   const app = new AppHarness(platform);
   app.setCurrentDistance(distanceM);
-  render(<App services={app.services} views={views} />);
-  await runAndFlush();
+  await app.mountApp(views);
   return app;
 }
 
