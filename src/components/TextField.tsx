@@ -44,7 +44,12 @@ export function TextField({
         />
       </View>
       {error && (
-        <AppText role="alert" aria-live="polite" variant="detail" color="error">
+        <AppText
+          role="alert"
+          accessibilityLiveRegion="polite"
+          variant="detail"
+          color="error"
+        >
           {error}
         </AppText>
       )}

@@ -64,7 +64,7 @@ export function ActiveTripHeader({
       </View>
       <View style={pillStyle}>
         <View style={[styles.dot, { backgroundColor: colors[badge.color] }]} />
-        <AppText variant="badge" aria-live="polite">
+        <AppText variant="badge" accessibilityLiveRegion="polite">
           {badge.text}
         </AppText>
       </View>

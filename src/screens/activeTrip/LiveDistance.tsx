@@ -39,7 +39,9 @@ export function LiveDistance(): ReactNode {
         </>
       ) : (
         <View style={styles.searching}>
-          <ActivityIndicator aria-hidden color={colors.secondaryText} />
+          <View aria-hidden>
+            <ActivityIndicator color={colors.secondaryText} />
+          </View>
           <AppText
             variant="largeTitle"
             color="secondaryText"

@@ -50,11 +50,13 @@ export const MapControls = memo(function MapControls({
         />
       )}
       {isLocating && (
-        <ActivityIndicator
+        <View
+          accessible
           aria-label="Finding your position"
-          color={colors.accent}
           style={[styles.spinner, floatingStyle]}
-        />
+        >
+          <ActivityIndicator color={colors.accent} />
+        </View>
       )}
     </View>
   );
@@ -87,6 +89,7 @@ const styles = StyleSheet.create({
   },
   hintText: { flexShrink: 1 },
   spinner: {
+    justifyContent: 'center',
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
     borderRadius: CORNER_RADIUS.pill,
