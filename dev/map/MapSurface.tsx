@@ -9,7 +9,7 @@ import type { Coordinates } from '../../src/domain/geo';
 import type { MapTilesProps } from '../../src/platform/views';
 import { projectPoint, unprojectPixel, type Size } from './camera';
 import { Diagram } from './Diagram';
-import { toCoordinates, toPoint } from './projection';
+import { convertToCoordinates, convertToPoint } from './projection';
 import { Stops } from './Stops';
 import { useCamera } from './useCamera';
 import { useMapGestures } from './useMapGestures';
@@ -23,11 +23,11 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
   const { scheme, colors } = useTheme();
   const [camera, moveCamera] = useCamera(props, size);
   const gestures = useMapGestures(moveCamera, pixel =>
-    onPress?.(toCoordinates(unprojectPixel(camera, pixel)), null)
+    onPress?.(convertToCoordinates(unprojectPixel(camera, pixel)), null)
   );
 
   function getTransform(coordinates: Coordinates): CSSProperties {
-    const { x, y } = projectPoint(camera, toPoint(coordinates));
+    const { x, y } = projectPoint(camera, convertToPoint(coordinates));
     return { transform: `translate(${x}px, ${y}px)` };
   }
 
@@ -53,7 +53,9 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
           camera={camera}
           size={size}
           topInset={props.topInset}
-          onPress={onPress && (stop => onPress(toCoordinates(stop), stop.name))}
+          onPress={
+            onPress && (stop => onPress(convertToCoordinates(stop), stop.name))
+          }
         />
       </svg>
       {position && (

@@ -1,7 +1,7 @@
 // The map's camera: the mapping between the city's plane and pixels.
 
 import type { Circle } from '../../src/domain/geo';
-import { toPoint, type Point } from './projection';
+import { convertToPoint, type Point } from './projection';
 
 const MIN_PIXELS_PER_KM = 2;
 const MAX_PIXELS_PER_KM = 600;
@@ -45,7 +45,7 @@ export function fitCamera(
   const visibleHeight = height - topInset - bottomInset;
   const diameter = Math.max(MIN_FIT_SIZE, Math.min(width, visibleHeight));
   const pixelsPerKm = diameter / ((2 * viewport.radiusM) / 1000);
-  const centre = toPoint(viewport);
+  const centre = convertToPoint(viewport);
   return {
     x: width / 2 - centre.x * pixelsPerKm,
     y: topInset + visibleHeight / 2 + centre.y * pixelsPerKm,

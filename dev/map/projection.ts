@@ -17,14 +17,14 @@ export interface Point {
   y: number;
 }
 
-export function toPoint({ lat, lon }: Coordinates): Point {
+export function convertToPoint({ lat, lon }: Coordinates): Point {
   return {
     x: (lon - ORIGIN.lon) * KM_PER_LON_DEGREE,
     y: (lat - ORIGIN.lat) * KM_PER_LAT_DEGREE,
   };
 }
 
-export function toCoordinates({ x, y }: Point): Coordinates {
+export function convertToCoordinates({ x, y }: Point): Coordinates {
   return {
     lat: ORIGIN.lat + y / KM_PER_LAT_DEGREE,
     lon: ORIGIN.lon + x / KM_PER_LON_DEGREE,

@@ -5,9 +5,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { MapTilesProps } from '../../src/platform/views';
 import { fitCamera, interpolateCamera, type Camera, type Size } from './camera';
 import { START_POINT } from './network';
-import { toCoordinates } from './projection';
+import { convertToCoordinates } from './projection';
 
-const DEFAULT_VIEWPORT = { ...toCoordinates(START_POINT), radiusM: 5000 };
+const DEFAULT_VIEWPORT = {
+  ...convertToCoordinates(START_POINT),
+  radiusM: 5000,
+};
 const ANIMATION_MS = 450;
 
 export type MoveCamera = (update: (camera: Camera) => Camera) => void;
@@ -22,7 +25,7 @@ export function useCamera(
   const frameId = useRef(0);
   const isMotionReduced = useReducedMotion();
 
-  const animateTo = useEffectEvent((target: Camera) => {
+  const animateCamera = useEffectEvent((target: Camera) => {
     const startMs = performance.now();
     function drawFrame(): void {
       const progress = isMotionReduced
@@ -35,7 +38,7 @@ export function useCamera(
   });
 
   useEffect(() => {
-    animateTo(
+    animateCamera(
       fitCamera(viewport ?? DEFAULT_VIEWPORT, size, topInset, bottomInset)
     );
     return () => cancelAnimationFrame(frameId.current);

@@ -5,7 +5,7 @@ import type { LocationFix } from '../../src/domain/locationFix';
 import type { WatchRequest } from '../../src/domain/trackingMode';
 import type { Clock } from '../../src/platform/time';
 import { FakeLocation } from '../../test/fakes/fakeLocation';
-import { toCoordinates } from '../map/projection';
+import { convertToCoordinates } from '../map/projection';
 import { useControls } from './controls';
 import { worldStore } from './world';
 
@@ -51,7 +51,7 @@ export class SimulatedReceiver extends FakeLocation {
     const { isInTunnel, accuracyM } = useControls.getState();
     if (isInTunnel) return null;
     return {
-      ...toCoordinates(worldStore.getState().position),
+      ...convertToCoordinates(worldStore.getState().position),
       accuracyM,
       timestamp: this.clock.getWallTimeMs(),
     };

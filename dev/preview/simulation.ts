@@ -2,7 +2,7 @@
 // destination of the trip being tracked.
 
 import type { Coordinates } from '../../src/domain/geo';
-import { toPoint, type Point } from '../map/projection';
+import { convertToPoint, type Point } from '../map/projection';
 import { useControls } from './controls';
 import type { PreviewPlatform } from './previewPlatform';
 import { moveToward } from './route';
@@ -80,7 +80,7 @@ export class Simulation {
   private findTarget(): Point | null {
     const destination = this.getDestination();
     const { isRiding } = useControls.getState();
-    return destination && isRiding ? toPoint(destination) : null;
+    return destination && isRiding ? convertToPoint(destination) : null;
   }
 
   /** An alarm, a test alarm and a tone preview all play in real time. */

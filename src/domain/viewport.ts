@@ -8,7 +8,7 @@ import {
 } from './geo';
 
 const PADDING_FACTOR = 1.2;
-/** Leaves room round the alert circle for the pin, which stands above it. */
+/** Leaves room around the alert circle for the pin, which stands above it. */
 const MIN_RADIUS_FACTOR = 1.5;
 
 /** Returns a circle that holds the alert circle and, if given, `position`. */

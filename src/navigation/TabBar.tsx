@@ -34,7 +34,7 @@ export function TabBar({
   const { colors } = useTheme();
   const { toast, setToast } = useToast();
   const isTripArmed = useTripState() === 'armed';
-  const isCovered = useStore(
+  const isSheetOpen = useStore(
     useTripDraftStore(),
     ({ draft }) => draft !== null
   );
@@ -47,7 +47,7 @@ export function TabBar({
   return (
     <>
       <View
-        aria-hidden={isCovered}
+        aria-hidden={isSheetOpen}
         style={{ backgroundColor: colors.background }}
         onLayout={event => setHeight(event.nativeEvent.layout.height)}
       >

@@ -23,7 +23,7 @@ export type ImmediateNotificationKind =
   | 'signalLost';
 
 /** The operating system delivers these, loudly, even if the app is killed. */
-export type ScheduledNotificationKind = 'watchdog' | 'arrivalBackstop';
+export type ScheduledNotificationKind = 'watchdog' | 'geofence';
 
 export type NotificationKind =
   ImmediateNotificationKind | ScheduledNotificationKind;
@@ -39,10 +39,7 @@ export interface Notifications {
     delayMs: number
   ): Promise<void>;
   /** Notifies on entry to `region`. Only iOS offers this. */
-  scheduleArrivalBackstop(
-    content: NotificationContent,
-    region: Circle
-  ): Promise<void>;
+  scheduleGeofence(content: NotificationContent, region: Circle): Promise<void>;
   /** Removes the notification, whether it is pending or already delivered. */
   hide(kind: NotificationKind): Promise<void>;
   /** `listener` returns a promise, so that a background task can await it. */

@@ -57,15 +57,15 @@ it.each(['tripStatus', 'alarm', 'alarmFallback'])(
   }
 );
 
-it('registers the arrival backstop for its region', async () => {
+it('registers the geofence for its region', async () => {
   const region = { lat: 1, lon: 2, radiusM: 500 };
-  await notifications.scheduleArrivalBackstop(CONTENT, region);
+  await notifications.scheduleGeofence(CONTENT, region);
   expect(
     phone.LocationSessionIOS.scheduleRegionNotification
   ).toHaveBeenCalledWith('Title', 'Body', 'siren.wav', 1, 2, 500);
 });
 
-it('cancels the arrival backstop', async () => {
-  await notifications.hide('arrivalBackstop');
+it('cancels the geofence', async () => {
+  await notifications.hide('geofence');
   expect(phone.LocationSessionIOS.cancelRegionNotification).toHaveBeenCalled();
 });

@@ -270,7 +270,7 @@ describe('edge case 18: names appear as typed', () => {
     expect(notifee.displayed.get('alarm').body).toBe(expected);
   });
 
-  it('leaves the name unescaped in the iOS system alarm and backstop', async () => {
+  it('leaves the name unescaped in the iOS system alarm and geofence', async () => {
     const label = '<b>Tom & Jo</b>';
     const ride = await startAlarm('ios', { label });
     const { scheduleRegionNotification } = ride.LocationSessionIOS;

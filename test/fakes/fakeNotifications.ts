@@ -42,8 +42,8 @@ export class FakeNotifications implements Notifications {
     this.watchdogDueMs = this.clock.getMonotonicMs() + delayMs;
   }
 
-  async scheduleArrivalBackstop(content: NotificationContent): Promise<void> {
-    this.scheduled.set('arrivalBackstop', content);
+  async scheduleGeofence(content: NotificationContent): Promise<void> {
+    this.scheduled.set('geofence', content);
   }
 
   async hide(kind: NotificationKind): Promise<void> {

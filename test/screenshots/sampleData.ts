@@ -1,7 +1,7 @@
 // Places, recent stops and trips in the preview's simulated city.
 
 import { LINES, listStops } from '../../dev/map/network';
-import { toCoordinates } from '../../dev/map/projection';
+import { convertToCoordinates } from '../../dev/map/projection';
 import type { AlertRadiusM } from '../../src/domain/destination';
 import {
   MAX_PLACE_COUNT,
@@ -20,7 +20,7 @@ export const LONG_NAME = 'International Convention Centre Westgate';
 function getStopCoordinates(name: string) {
   const stop = STOPS.find(candidate => candidate.name === name);
   if (!stop) throw new Error(`Unknown stop: name=${name}`);
-  return toCoordinates(stop);
+  return convertToCoordinates(stop);
 }
 
 function createPlace(

@@ -114,7 +114,7 @@ describe('edge case 7: the watchdog', () => {
     expect(app.platform.notifications.isWatchdogDue).toBe(false);
   });
 
-  test('is withdrawn, with the backstop, when the alarm rings', async () => {
+  test('is withdrawn, with the geofence, when the alarm rings', async () => {
     const app = await launchTrip(2000);
 
     await app.emitFix(900);
@@ -122,14 +122,14 @@ describe('edge case 7: the watchdog', () => {
     expect(app.platform.notifications.scheduled.size).toBe(0);
   });
 
-  test('is scheduled again, with the backstop, after "keep tracking"', async () => {
+  test('is scheduled again, with the geofence, after "keep tracking"', async () => {
     const app = await launchTrip(1200);
     await app.advanceSeconds(300);
 
     app.services.trip.snoozeBackupAlarm();
 
     expect(new Set(app.platform.notifications.scheduled.keys())).toEqual(
-      new Set(['watchdog', 'arrivalBackstop'])
+      new Set(['watchdog', 'geofence'])
     );
   });
 });

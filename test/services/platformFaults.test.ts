@@ -26,7 +26,7 @@ const ASYNC_CALLS = [
   'notifications.show',
   'notifications.hide',
   'notifications.scheduleWatchdog',
-  'notifications.scheduleArrivalBackstop',
+  'notifications.scheduleGeofence',
   'permissions.readHealthStatus',
   'permissions.request',
   'permissions.openSettings',

@@ -86,9 +86,7 @@ describe('edge case 9: nothing of a trip remains', () => {
     const { shown, scheduled } = app.platform.notifications;
     expect([...shown.keys()]).toEqual(['tripStatus']);
     expect(shown.get('tripStatus')?.title).toBe('Heading to Harbour');
-    expect(scheduled.get('arrivalBackstop')?.body).toBe(
-      'Harbour is within 1 km.'
-    );
+    expect(scheduled.get('geofence')?.body).toBe('Harbour is within 1 km.');
   });
 });
 

@@ -15,7 +15,7 @@ import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useTripState } from '../../hooks/useTripState';
 import { SPACING } from '../../theme/metrics';
 
-const REASSURANCES: Record<TripState, string> = {
+const MESSAGES_BY_TRIP_STATE: Record<TripState, string> = {
   armed: 'Your trip is still running, and your alarm will still ring.',
   alarming: 'Your alarm is ringing: you are near your stop.',
   ended: 'Your saved places and settings are safe.',
@@ -34,7 +34,7 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
           Something went wrong
         </AppText>
         <AppText variant="body" color="secondaryText" isCentred>
-          {REASSURANCES[tripState]}
+          {MESSAGES_BY_TRIP_STATE[tripState]}
         </AppText>
       </ScrollView>
       <View style={[styles.actions, { paddingBottom }]}>

@@ -19,21 +19,21 @@ export function HealthBanner(): ReactNode {
   const { health, recentStops } = useServices();
   const { colors } = useTheme();
   const { status, promptedPermissions } = useStore(health.store);
-  const hasTravelled = useStore(recentStops.store, stops => stops.length > 0);
-  const [isFixing, setIsFixing] = useState(false);
+  const hasRecentStops = useStore(recentStops.store, stops => stops.length > 0);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const issue = status && findMostSevereIssue(status);
   const blockingIssue = status && findBlockingIssue(status);
   const isFirstRun =
     issue === 'locationForeground' &&
     promptedPermissions.length === 0 &&
-    !hasTravelled;
+    !hasRecentStops;
 
-  if (isFixing && !blockingIssue) setIsFixing(false);
+  if (isDialogOpen && !blockingIssue) setIsDialogOpen(false);
   if (!issue) return null;
 
   async function handleAllowLocation(): Promise<void> {
     await health.requestPermission('locationForeground');
-    setIsFixing(true);
+    setIsDialogOpen(true);
   }
 
   return (
@@ -46,14 +46,16 @@ export function HealthBanner(): ReactNode {
           {...BANNER_MESSAGES[issue]}
           style={getFloatingStyle(colors)}
           onFix={() =>
-            blockingIssue ? setIsFixing(true) : void health.openSettings(issue)
+            blockingIssue
+              ? setIsDialogOpen(true)
+              : void health.openSettings(issue)
           }
         />
       )}
-      {isFixing && blockingIssue && (
+      {isDialogOpen && blockingIssue && (
         <PermissionDialog
           issue={blockingIssue}
-          onDismiss={() => setIsFixing(false)}
+          onDismiss={() => setIsDialogOpen(false)}
         />
       )}
     </View>

@@ -31,10 +31,10 @@ interface Playback extends PlaybackOptions {
 
 export function createAlarmPlayer(platform: Platform): AlarmPlayer {
   const { audio, clock, vibration } = platform;
-  let current: Playback | null = null;
+  let currentPlayback: Playback | null = null;
 
   function isPlaying(): boolean {
-    return current !== null;
+    return currentPlayback !== null;
   }
 
   function stopSound(): void {
@@ -42,7 +42,7 @@ export function createAlarmPlayer(platform: Platform): AlarmPlayer {
   }
 
   function handleSoundResult(playback: Playback, hasStarted: boolean): void {
-    if (playback !== current || playback.isSoundPlaying) return;
+    if (playback !== currentPlayback || playback.isSoundPlaying) return;
     playback.isSoundPlaying = hasStarted;
     // Vibration may be the only output left, so it overrides the setting.
     playback.vibrate ||= !hasStarted;
@@ -65,7 +65,7 @@ export function createAlarmPlayer(platform: Platform): AlarmPlayer {
   }
 
   function handleTick(playback: Playback): void {
-    if (playback !== current) return;
+    if (playback !== currentPlayback) return;
     const attemptAgeMs = clock.getMonotonicMs() - playback.attemptStartMs;
     if (!playback.isSoundPlaying && attemptAgeMs >= PLAY_TIMEOUT_MS) {
       handleSoundResult(playback, false);
@@ -76,13 +76,13 @@ export function createAlarmPlayer(platform: Platform): AlarmPlayer {
 
   return {
     start(options) {
-      const previous = current;
+      const previous = currentPlayback;
       const playback: Playback = {
         ...options,
         attemptStartMs: 0,
         isSoundPlaying: false,
       };
-      current = playback;
+      currentPlayback = playback;
       void playSound(playback);
       if (previous) {
         callDetached(platform, 'vibration.cancel', () => vibration.cancel());
@@ -92,9 +92,9 @@ export function createAlarmPlayer(platform: Platform): AlarmPlayer {
       previous?.stopTicker?.();
     },
     stop() {
-      if (!current) return;
-      current.stopTicker?.();
-      current = null;
+      if (!currentPlayback) return;
+      currentPlayback.stopTicker?.();
+      currentPlayback = null;
       stopSound();
       callWithRetries(
         platform,

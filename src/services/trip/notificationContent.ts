@@ -59,7 +59,7 @@ export function selectNotifications(
   };
 }
 
-export function createBackstopContent(status: TripStatus): NotificationContent {
+export function createGeofenceContent(status: TripStatus): NotificationContent {
   return {
     title: getAlarmHeadline(status),
     body: `${getStopName(status)} is within ${formatRadius(status.radiusM)}.`,

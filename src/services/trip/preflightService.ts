@@ -66,10 +66,10 @@ export function createPreflightService(
     prompt: null,
   }));
   /** Replaced on each step, so that a superseded step can detect it. */
-  let current: Attempt | null = null;
+  let currentAttempt: Attempt | null = null;
 
   function clearAttempt(): void {
-    current = null;
+    currentAttempt = null;
     store.setState({ isPending: false, prompt: null });
   }
 
@@ -113,10 +113,10 @@ export function createPreflightService(
   }
 
   async function runChecks(attempt: Attempt): Promise<void> {
-    current = attempt;
+    currentAttempt = attempt;
     store.setState({ isPending: true });
     await health.refreshStatus();
-    if (current !== attempt) return;
+    if (currentAttempt !== attempt) return;
     const prompt = findHealthPrompt(attempt) ?? findReplacePrompt(attempt);
     store.setState({ prompt });
     if (prompt) return;
@@ -128,7 +128,7 @@ export function createPreflightService(
       return;
     }
     const fix = await waitForStartFix();
-    if (current !== attempt) return;
+    if (currentAttempt !== attempt) return;
     if (fix && isWithinRadius(fix, destination)) {
       const { radiusM } = destination;
       store.setState({ prompt: { type: 'alreadyWithin', radiusM, fix } });
@@ -138,7 +138,8 @@ export function createPreflightService(
   }
 
   async function beginAttempt(destination: Destination | null): Promise<void> {
-    if (current || trip.store.getState().status?.state === 'alarming') return;
+    const isAlarming = trip.store.getState().status?.state === 'alarming';
+    if (currentAttempt || isAlarming) return;
     await runChecks({ destination, confirmedPrompts: [] });
   }
 
@@ -147,8 +148,9 @@ export function createPreflightService(
     const promptType = store.getState().prompt?.type;
     const isHealthPrompt =
       promptType === 'blocked' || promptType === 'inaudible';
-    if (current && isHealthPrompt && device.store.getState().isAppActive) {
-      void runChecks({ ...current });
+    const { isAppActive } = device.store.getState();
+    if (currentAttempt && isHealthPrompt && isAppActive) {
+      void runChecks({ ...currentAttempt });
     }
   }
 
@@ -171,8 +173,8 @@ export function createPreflightService(
     requestResume: () => beginAttempt(null),
     async confirmPrompt() {
       const { prompt } = store.getState();
-      if (!current || !prompt) return;
-      const { destination, confirmedPrompts } = current;
+      if (!currentAttempt || !prompt) return;
+      const { destination, confirmedPrompts } = currentAttempt;
       if (prompt.type === 'alreadyWithin' && destination) {
         armTrip(destination, prompt.fix);
         return;

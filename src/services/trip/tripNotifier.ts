@@ -12,7 +12,7 @@ import type {
 import type { Platform } from '../../platform/platform';
 import { callDetached, callSafely, callWithRetries } from '../platformCalls';
 import {
-  createBackstopContent,
+  createGeofenceContent,
   selectNotifications,
   WATCHDOG_CONTENT,
   type NotificationSet,
@@ -29,10 +29,7 @@ const IMMEDIATE_KINDS: ImmediateNotificationKind[] = [
   'locationOff',
   'signalLost',
 ];
-const SCHEDULED_KINDS: ScheduledNotificationKind[] = [
-  'watchdog',
-  'arrivalBackstop',
-];
+const SCHEDULED_KINDS: ScheduledNotificationKind[] = ['watchdog', 'geofence'];
 
 export interface TripNotifier {
   /** Call on every tick: it also postpones the watchdog and retries failures. */
@@ -95,12 +92,11 @@ export function createTripNotifier(platform: Platform): TripNotifier {
     if (armedTripId !== status.id) {
       armedTripId = status.id;
       const { lat, lon, radiusM } = status;
-      const content = createBackstopContent(status);
+      const content = createGeofenceContent(status);
       callWithRetries(
         platform,
-        'notifications.scheduleArrivalBackstop',
-        () =>
-          notifications.scheduleArrivalBackstop(content, { lat, lon, radiusM }),
+        'notifications.scheduleGeofence',
+        () => notifications.scheduleGeofence(content, { lat, lon, radiusM }),
         () => armedTripId !== status.id
       );
     }

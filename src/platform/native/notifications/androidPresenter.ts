@@ -40,7 +40,7 @@ export function createAndroidPresenter(): NotificationPresenter {
     },
 
     // Android has no notification that the system posts on entry to a region.
-    scheduleArrivalBackstop: async () => {},
+    scheduleGeofence: async () => {},
 
     async hide(kind) {
       if (kind === 'tripStatus') await foregroundService.stop();

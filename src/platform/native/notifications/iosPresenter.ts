@@ -79,7 +79,7 @@ export function createIosPresenter(
       ios: PROBLEM,
     }),
 
-    scheduleArrivalBackstop: ({ title, body }, { lat, lon, radiusM }) =>
+    scheduleGeofence: ({ title, body }, { lat, lon, radiusM }) =>
       locationSession.scheduleRegionNotification(
         title,
         body,
@@ -90,7 +90,7 @@ export function createIosPresenter(
       ),
 
     async hide(kind) {
-      if (kind === 'arrivalBackstop') {
+      if (kind === 'geofence') {
         locationSession.cancelRegionNotification();
       } else {
         await notifee.cancelNotification(kind);

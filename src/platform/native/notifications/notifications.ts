@@ -68,9 +68,9 @@ export function createNotifications(
       enqueueCall(kind, () => presenter.show(kind, content)),
     scheduleWatchdog: (content, delayMs) =>
       enqueueCall('watchdog', () => replaceWatchdog(content, delayMs)),
-    scheduleArrivalBackstop: (content, region) =>
-      enqueueCall('arrivalBackstop', () =>
-        presenter.scheduleArrivalBackstop(content, region)
+    scheduleGeofence: (content, region) =>
+      enqueueCall('geofence', () =>
+        presenter.scheduleGeofence(content, region)
       ),
     hide: kind => enqueueCall(kind, () => presenter.hide(kind)),
     subscribeToStop(listener) {

@@ -8,7 +8,7 @@ export const STOP_ACTION = { id: 'stop', title: 'Stop' } as const;
 
 export interface NotificationPresenter extends Pick<
   Notifications,
-  'show' | 'hide' | 'scheduleArrivalBackstop'
+  'show' | 'hide' | 'scheduleGeofence'
 > {
   buildWatchdog(content: NotificationContent): Promise<Notification>;
 }
