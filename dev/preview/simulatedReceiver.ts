@@ -3,6 +3,7 @@
 
 import type { LocationFix } from '../../src/domain/locationFix';
 import type { WatchRequest } from '../../src/domain/trackingMode';
+import { CURRENT_FIX_TIMEOUT_MS } from '../../src/platform/location';
 import type { Clock } from '../../src/platform/time';
 import { FakeLocation } from '../../test/fakes/fakeLocation';
 import { convertToCoordinates } from '../map/projection';
@@ -10,7 +11,6 @@ import { useControls } from './controls';
 import { worldStore } from './world';
 
 const FIRST_FIX_DELAY_MS = 1000;
-const CURRENT_FIX_TIMEOUT_MS = 10_000;
 
 export class SimulatedReceiver extends FakeLocation {
   private nextFixMs = 0;

@@ -13,8 +13,8 @@ import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../context/ThemeContext';
 import { Icon } from './Icon';
 
-const WIDTH = 36;
-const HEIGHT = 46;
+const PIN_WIDTH = 36;
+export const PIN_HEIGHT = 46;
 const OUTLINE =
   'M18 44.5C12 37 1.5 28.5 1.5 18a16.5 16.5 0 0 1 33 0C34.5 28.5 24 37 18 44.5Z';
 
@@ -28,7 +28,7 @@ export function DestinationPin(): ReactNode {
 
   return (
     <Animated.View style={[styles.pin, animatedStyle]}>
-      <Svg width={WIDTH} height={HEIGHT}>
+      <Svg width={PIN_WIDTH} height={PIN_HEIGHT}>
         <Path
           d={OUTLINE}
           fill={colors.button}
@@ -45,6 +45,6 @@ export function DestinationPin(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pin: { width: WIDTH, height: HEIGHT, transformOrigin: 'bottom' },
+  pin: { width: PIN_WIDTH, height: PIN_HEIGHT, transformOrigin: 'bottom' },
   glyph: { position: 'absolute', top: 9, left: 9 },
 });

@@ -4,6 +4,8 @@ import type { LocationFix } from '../domain/locationFix';
 import type { WatchRequest } from '../domain/trackingMode';
 import type { Unsubscribe } from './subscription';
 
+export const CURRENT_FIX_TIMEOUT_MS = 10_000;
+
 export interface LocationSource {
   /**
    * Requests one high-accuracy fix, which can come from the system's cache.

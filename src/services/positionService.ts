@@ -10,11 +10,11 @@ import {
   MAX_CACHED_FIX_AGE_MS,
   type LocationFix,
 } from '../domain/locationFix';
+import { CURRENT_FIX_TIMEOUT_MS } from '../platform/location';
 import type { Platform } from '../platform/platform';
 import type { Unsubscribe } from '../platform/subscription';
 import { callWithTimeout } from './platformCalls';
 
-const FIX_TIMEOUT_MS = 10_000;
 const POLL_INTERVAL_MS = 5000;
 /** The start check reuses a fix this young, so that Start does not wait. */
 const REUSABLE_FIX_AGE_MS = 10_000;
@@ -59,7 +59,7 @@ export function createPositionService(platform: Platform): PositionService {
       platform,
       'location.getCurrentFix',
       () => location.getCurrentFix(),
-      FIX_TIMEOUT_MS
+      CURRENT_FIX_TIMEOUT_MS
     );
     pendingRequest = null;
     const fix = result.ok ? result.value : null;

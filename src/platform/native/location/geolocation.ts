@@ -6,9 +6,9 @@ import Geolocation, {
 } from '@react-native-community/geolocation';
 import type { LocationFix } from '../../../domain/locationFix';
 import type { WatchRequest } from '../../../domain/trackingMode';
+import { CURRENT_FIX_TIMEOUT_MS } from '../../location';
 import type { Unsubscribe } from '../../subscription';
 
-export const CURRENT_FIX_TIMEOUT_MS = 10_000;
 const CURRENT_FIX_MAX_AGE_MS = 5000;
 
 /** Fixes that other apps request cost no battery, so accept them this often. */

@@ -1,11 +1,10 @@
 // The one owner of the location watch and of one-shot requests.
 
 import type { LocationFix } from '../../../domain/locationFix';
-import type { LocationSource } from '../../location';
+import { CURRENT_FIX_TIMEOUT_MS, type LocationSource } from '../../location';
 import type { Unsubscribe } from '../../subscription';
 import {
   configureGeolocation,
-  CURRENT_FIX_TIMEOUT_MS,
   openWatch,
   requestPosition,
 } from './geolocation';

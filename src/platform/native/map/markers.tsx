@@ -9,12 +9,11 @@ import {
   type LatLng,
   type MapMarker,
 } from 'react-native-maps';
-import { DestinationPin } from '../../../components/DestinationPin';
+import { DestinationPin, PIN_HEIGHT } from '../../../components/DestinationPin';
 import { PositionDot } from '../../../components/PositionDot';
 import { useTheme } from '../../../context/ThemeContext';
 import type { Circle, Coordinates } from '../../../domain/geo';
 
-const PIN_HEIGHT = 46;
 /** Longer than the animation with which DestinationPin appears. */
 const PIN_REDRAW_DELAY_MS = 500;
 
