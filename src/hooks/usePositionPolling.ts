@@ -4,15 +4,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../context/ServicesContext';
-
-export function useCanLocate(): boolean {
-  const { health } = useServices();
-  return useStore(
-    health.store,
-    ({ status }) =>
-      status !== null && status.locationServicesOn && status.locationForeground
-  );
-}
+import { useCanLocate } from './useCanLocate';
 
 export function usePositionPolling(): void {
   const { device, position } = useServices();

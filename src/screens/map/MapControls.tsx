@@ -8,8 +8,8 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { useTheme } from '../../context/ThemeContext';
+import { useCanLocate } from '../../hooks/useCanLocate';
 import { useIsCompact } from '../../hooks/useIsCompact';
-import { useCanLocate } from '../../hooks/usePositionPolling';
 import { CORNER_RADIUS, MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { getFloatingStyle } from '../../theme/surfaces';
 
