@@ -38,7 +38,14 @@ function reportPaddingChangesAsLayout(): void {
   };
 }
 
+/** React Navigation would replace the page's title with each route's name. */
+function freezePageTitle(): void {
+  const { title } = document;
+  Object.defineProperty(document, 'title', { get: () => title, set: () => {} });
+}
+
 export function repairBrowserQuirks(): void {
+  freezePageTitle();
   mapEscapeKeyToBack();
   reportPaddingChangesAsLayout();
   // BottomSheetTextInput calls this on blur.

@@ -40,10 +40,7 @@ export function RootNavigator(): ReactNode {
   };
 
   return (
-    <NavigationContainer
-      theme={navigationTheme}
-      documentTitle={{ enabled: false }}
-    >
+    <NavigationContainer theme={navigationTheme}>
       <StatusBar
         barStyle={
           scheme === 'dark' || isAlarming ? 'light-content' : 'dark-content'
