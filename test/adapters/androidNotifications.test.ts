@@ -47,21 +47,30 @@ describe('options', () => {
     });
   });
 
-  it('posts the alarm apart from the service, in the alarm category', async () => {
-    expect(await showNotification('alarm')).toMatchObject({
-      asForegroundService: false,
-      category: 'alarm',
-      lightUpScreen: false,
-    });
+  it('posts the alarm apart from the foreground service', async () => {
+    expect((await showNotification('alarm')).asForegroundService).toBe(false);
+  });
+
+  it('posts the alarm in the alarm category', async () => {
+    expect((await showNotification('alarm')).category).toBe('alarm');
+  });
+
+  it('leaves waking the screen to the full-screen action', async () => {
+    expect((await showNotification('alarm')).lightUpScreen).toBe(false);
   });
 
   it('loops the sound of the fallback', async () => {
     expect((await showNotification('alarmFallback')).loopSound).toBe(true);
   });
 
-  it('sets the small icon and opens the app on a tap', async () => {
+  it('sets the small icon', async () => {
     expect(await showNotification('locationOff')).toMatchObject({
       smallIcon: 'ic_notification',
+    });
+  });
+
+  it('opens the app on a tap', async () => {
+    expect(await showNotification('locationOff')).toMatchObject({
       pressAction: { launchActivity: 'default' },
     });
   });

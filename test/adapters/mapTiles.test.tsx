@@ -217,9 +217,13 @@ describe('appearance', () => {
     expect(screen.getByTestId('map')).not.toHaveProp(propName);
   });
 
-  it("draws the alert circle and puts the pin's tip on the stop", () => {
+  it('draws the alert circle', () => {
     renderMap('ios', { destination: CIRCLE });
     expect(screen.getByTestId('circle')).toHaveProp('radius', 1000);
+  });
+
+  it("puts the pin's tip on the stop", () => {
+    renderMap('ios', { destination: CIRCLE });
     expect(screen.getByTestId('marker').props).toMatchObject({
       coordinate: { latitude: 51.5, longitude: -0.1 },
       anchor: { x: 0.5, y: 1 },

@@ -146,7 +146,7 @@ describe('edge case 8: location is switched off', () => {
     );
   });
 
-  test('switching it on again clears the warning and restarts the watch', async () => {
+  test('switching it on again clears the warning', async () => {
     const app = await launchTrip(5000);
     app.platform.setLocationServicesOn(false);
     await flushPromises();
@@ -156,6 +156,16 @@ describe('edge case 8: location is switched off', () => {
     await flushPromises();
 
     expect(app.platform.notifications.shown.has('locationOff')).toBe(false);
+  });
+
+  test('switching it on again restarts the watch', async () => {
+    const app = await launchTrip(5000);
+    app.platform.setLocationServicesOn(false);
+    await flushPromises();
+
+    app.platform.setLocationServicesOn(true);
+    await flushPromises();
+
     expect(app.platform.location.watchStartCount).toBe(2);
   });
 });
