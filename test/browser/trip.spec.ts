@@ -17,7 +17,7 @@ test('a trip runs from the tap on the map to Stop', async ({
   await expect(phone.getByText("You're nearly there")).toBeVisible(
     RIDE_TIMEOUT
   );
-  await expect(phone.getByText(/^\d{3} m away$/)).toBeVisible();
+  await expect(phone.getByText(/^\d{3}\sm away$/)).toBeVisible();
   await expect
     .poll(() =>
       speaker.evaluate((audio: HTMLAudioElement) => audio.currentTime)
