@@ -4,7 +4,11 @@ import { Children, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import type { ColorName } from '../theme/colors';
-import { TEXT_STYLES, type TextVariant } from '../theme/typography';
+import {
+  MAX_FONT_SCALES,
+  TEXT_STYLES,
+  type TextVariant,
+} from '../theme/typography';
 
 interface Props extends TextProps {
   variant: TextVariant;
@@ -30,7 +34,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
         TEXT_STYLES[variant],
         isCentred ? styles.centred : styles.leading,

@@ -2,11 +2,13 @@
 
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { PixelRatio, ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { IconCircle, type Tint } from './IconCircle';
+
+const MAX_FONT_SCALE_WITH_ICON = 1.3;
 
 export interface DialogBodyProps {
   icon?: LucideIcon;
@@ -29,6 +31,7 @@ export function DialogBody({
   hasInlineActions = false,
   children,
 }: DialogBodyProps): ReactNode {
+  const hasRoomForIcon = PixelRatio.getFontScale() <= MAX_FONT_SCALE_WITH_ICON;
   return (
     <>
       <ScrollView
@@ -37,13 +40,16 @@ export function DialogBody({
         alwaysBounceVertical={false}
       >
         <View style={styles.heading}>
-          {icon && <IconCircle icon={icon} tint={tint} size={56} />}
+          {icon && hasRoomForIcon && (
+            <IconCircle icon={icon} tint={tint} size={56} />
+          )}
           <AppText role="heading" variant="title" isCentred style={styles.text}>
             {title}
           </AppText>
           {message !== undefined && (
             <AppText
               variant="body"
+              maxFontSizeMultiplier={1.5}
               color="secondaryText"
               isCentred
               style={styles.text}

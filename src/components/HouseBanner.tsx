@@ -22,13 +22,13 @@ export function HouseBanner(): ReactNode {
     >
       <IconCircle icon={Share2} />
       <View style={styles.text}>
-        <AppText variant="chip" maxFontSizeMultiplier={1.3}>
+        <AppText allowFontScaling={false} variant="chip">
           Know a sleepy commuter?
         </AppText>
         <AppText
           variant="detail"
           color="secondaryText"
-          maxFontSizeMultiplier={1.3}
+          allowFontScaling={false}
         >
           Share Dozeline with them
         </AppText>

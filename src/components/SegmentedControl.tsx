@@ -48,7 +48,6 @@ export function SegmentedControl<Value extends string | number>({
           <AppText
             variant="label"
             color={option === value ? 'text' : 'secondaryText'}
-            maxFontSizeMultiplier={1.4}
             isCentred
           >
             {formatOption(option)}

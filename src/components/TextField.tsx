@@ -1,11 +1,17 @@
 // A single-line text field with its error beneath it.
 
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ComponentType, ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, type ComponentType, type ReactNode } from 'react';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { CORNER_RADIUS, SPACING } from '../theme/metrics';
-import { TEXT_STYLES } from '../theme/typography';
+import { MAX_FONT_SCALES, TEXT_STYLES } from '../theme/typography';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -23,6 +29,9 @@ export function TextField({
   ...inputProps
 }: Props): ReactNode {
   const { colors } = useTheme();
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
   const fieldColors = {
     backgroundColor: colors.field,
     borderColor: error ? colors.error : colors.field,
@@ -37,19 +46,14 @@ export function TextField({
           autoCapitalize="words"
           autoCorrect={false}
           returnKeyType="done"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.label}
           placeholderTextColor={colors.secondaryText}
           style={[styles.input, { color: colors.text }]}
           {...inputProps}
         />
       </View>
       {error && (
-        <AppText
-          role="alert"
-          accessibilityLiveRegion="polite"
-          variant="detail"
-          color="error"
-        >
+        <AppText role="alert" variant="detail" color="error">
           {error}
         </AppText>
       )}

@@ -35,8 +35,14 @@ export function WarningBanner({
     >
       <Icon icon={icon} color="warning" size={22} />
       <View role="alert" aria-live="polite" style={styles.text}>
-        <AppText variant="label">{title}</AppText>
-        <AppText variant="detail" color="secondaryText">
+        <AppText variant="label" maxFontSizeMultiplier={1.2}>
+          {title}
+        </AppText>
+        <AppText
+          variant="detail"
+          color="secondaryText"
+          maxFontSizeMultiplier={1.3}
+        >
           {body}
         </AppText>
       </View>

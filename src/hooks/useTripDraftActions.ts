@@ -1,5 +1,5 @@
-// Opens, edits and closes the Trip Setup form. Each change cancels a pending
-// Start, which would otherwise arm a trip that the form no longer shows.
+// Opens, edits and closes the Trip Setup form. While Start is pending, only
+// closing the form has an effect, so that a stray touch cannot cancel the trip.
 
 import { useServices } from '../context/ServicesContext';
 import {
@@ -23,8 +23,13 @@ export function useTripDraftActions(): TripDraftActions {
   const { preflight, settings } = useServices();
   const store = useTripDraftStore();
 
+  function isStartPending(): boolean {
+    return preflight.store.getState().isPending;
+  }
+
   function setDraft(draft: TripDraft | null): void {
-    preflight.cancelAttempt();
+    if (!draft) preflight.cancelAttempt();
+    if (isStartPending()) return;
     store.setState(
       draft ? { draft, nameError: null, question: null } : CLOSED_DRAFT_STATE
     );
@@ -40,7 +45,9 @@ export function useTripDraftActions(): TripDraftActions {
 
   return {
     setDraft,
-    openDestination: destination => replaceDraft(createDraft(destination)),
+    openDestination(destination) {
+      if (!isStartPending()) replaceDraft(createDraft(destination));
+    },
     closeDraft: () => replaceDraft(null),
     dropPin(point, pointName) {
       const { draft } = store.getState();

@@ -12,22 +12,31 @@ import { StatusBar } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../context/ServicesContext';
 import { useTheme } from '../context/ThemeContext';
+import type { TripState } from '../domain/trip';
 import { useTripState } from '../hooks/useTripState';
 import { ActiveTripScreen } from '../screens/activeTrip/ActiveTripScreen';
 import { AlarmScreen } from '../screens/alarm/AlarmScreen';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 import { WriteFailureNotice } from './WriteFailureNotice';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+function selectRouteName(
+  tripState: TripState | null,
+  isMinimised: boolean
+): keyof RootStackParamList {
+  if (tripState === 'alarming') return 'Alarm';
+  return tripState === 'armed' && !isMinimised ? 'ActiveTrip' : 'Tabs';
+}
+
 export function RootNavigator(): ReactNode {
   const { trip } = useServices();
   const { scheme, colors } = useTheme();
   const tripState = useTripState();
   const isMinimised = useStore(trip.store, state => state.isMinimised);
-  const isAlarming = tripState === 'alarming';
-  const isTripOpen = tripState === 'armed' && !isMinimised;
+  const routeName = selectRouteName(tripState, isMinimised);
   const navigationTheme: Theme = {
     ...DefaultTheme,
     dark: scheme === 'dark',
@@ -43,32 +52,35 @@ export function RootNavigator(): ReactNode {
     <NavigationContainer theme={navigationTheme}>
       <StatusBar
         barStyle={
-          scheme === 'dark' || isAlarming ? 'light-content' : 'dark-content'
+          scheme === 'dark' || routeName === 'Alarm'
+            ? 'light-content'
+            : 'dark-content'
         }
       />
       <WriteFailureNotice>
         <Stack.Navigator
           screenOptions={{ headerShown: false, animation: 'fade' }}
         >
-          {isAlarming && (
+          {routeName === 'Alarm' && (
             <Stack.Screen
               name="Alarm"
               component={AlarmScreen}
               options={{ animation: 'none' }}
             />
           )}
-          {isTripOpen && (
+          {routeName === 'ActiveTrip' && (
             <Stack.Screen
               name="ActiveTrip"
               component={ActiveTripScreen}
               options={{ animation: 'slide_from_bottom' }}
             />
           )}
-          {!isAlarming && !isTripOpen && (
+          {routeName === 'Tabs' && (
             <Stack.Screen name="Tabs" component={TabNavigator} />
           )}
         </Stack.Navigator>
       </WriteFailureNotice>
+      <DoubleTapGuard routeName={routeName} />
     </NavigationContainer>
   );
 }

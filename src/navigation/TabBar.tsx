@@ -66,11 +66,7 @@ export function TabBar({
                 onPress={() => navigation.navigate(name)}
               >
                 <Icon icon={icon} color={color} size={24} />
-                <AppText
-                  variant="caption"
-                  color={color}
-                  maxFontSizeMultiplier={1.4}
-                >
+                <AppText variant="caption" color={color}>
                   {name}
                 </AppText>
               </Touchable>

@@ -27,10 +27,20 @@ export function TripBar(): ReactNode {
     >
       <Icon icon={BellRing} color="onButton" size={22} />
       <View style={styles.text}>
-        <AppText variant="label" color="onButton" numberOfLines={1}>
+        <AppText
+          variant="label"
+          maxFontSizeMultiplier={1.2}
+          color="onButton"
+          numberOfLines={1}
+        >
           {title}
         </AppText>
-        <AppText variant="detail" color="onButton" numberOfLines={1}>
+        <AppText
+          variant="detail"
+          maxFontSizeMultiplier={1.3}
+          color="onButton"
+          numberOfLines={1}
+        >
           {detail}
         </AppText>
       </View>

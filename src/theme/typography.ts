@@ -47,3 +47,19 @@ export const TEXT_STYLES = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** Running text follows the system's font scale furthest, and large text least. */
+export const MAX_FONT_SCALES: Record<TextVariant, number> = {
+  distance: 1,
+  largeTitle: 1.2,
+  title: 1.3,
+  subtitle: 1.3,
+  button: 1.4,
+  label: 1.5,
+  body: 2,
+  chip: 1.4,
+  detail: 1.7,
+  badge: 1.3,
+  section: 1.5,
+  caption: 1.4,
+};

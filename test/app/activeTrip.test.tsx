@@ -1,7 +1,12 @@
 // The Active Trip screen: signal status, minimising and cancelling.
 
 import { screen } from '@testing-library/react-native';
-import { pressButton, queryButton, renderTrip } from '../support/appHarness';
+import {
+  pressButton,
+  queryButton,
+  renderTrip,
+  runAndFlush,
+} from '../support/appHarness';
 import { installBackButton } from '../support/backButton';
 
 jest.useFakeTimers();
@@ -58,3 +63,13 @@ test.each([
     expect(app.status?.state).toBe(expected);
   }
 );
+
+test('a permission revoked mid-trip puts the alarm at risk', async () => {
+  const app = await renderTrip(5000);
+  app.platform.permissions.status.notifications = false;
+
+  await runAndFlush(() => app.platform.lifecycle.setActive(true));
+
+  expect(screen.getByText('Alarm at risk')).toBeOnTheScreen();
+  expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
+});

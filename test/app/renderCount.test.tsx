@@ -23,6 +23,8 @@ const PROGRESS_COMPONENTS = [
   'StopPickerMap',
 ];
 
+jest.useFakeTimers();
+
 const reports: RenderReport[] = [];
 
 /** Spies on every component that a file matching `pattern` exports. */
@@ -65,6 +67,8 @@ test.each([
       addNumberedPlaces(app.services, placeCount);
       app.services.trip.setMinimised(isMinimised);
     });
+    // Timers that the change of screen started are not caused by a fix.
+    await runAndFlush(() => jest.advanceTimersByTime(1000));
     let distanceM = START_DISTANCE_M;
     async function emitFixes(fixCount: number) {
       for (let count = 0; count < fixCount; count += 1) {

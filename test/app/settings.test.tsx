@@ -79,3 +79,12 @@ test('the about note shows the version and the device model', async () => {
 
   expect(screen.getByText('Version 1.0.0 · Simulated phone')).toBeOnTheScreen();
 });
+
+test('leaving Settings stops the test alarm', async () => {
+  const app = await renderSettingsTab();
+  await pressButton('Test alarm');
+
+  await openTab('Map');
+
+  expect(app.isSoundPlaying).toBe(false);
+});

@@ -1,6 +1,7 @@
 // Picking a stop, the Trip Setup form, and saving a place from it.
 
 import { fireEvent, screen } from '@testing-library/react-native';
+import { FakePlatform } from '../fakes/fakePlatform';
 import {
   enterText,
   openTab,
@@ -281,4 +282,52 @@ describe('Save place', () => {
       expect(screen.getAllByText(name)).toHaveLength(2);
     }
   );
+});
+
+describe('while Start waits for a position', () => {
+  async function renderPendingStart() {
+    const app = await renderApp({ distanceM: null });
+    app.platform.location.getCurrentFix = () => new Promise(() => {});
+    await tapMap();
+    await pressButton('Start trip');
+    return app;
+  }
+
+  test('a stray tap on the map neither cancels nor moves the trip', async () => {
+    const app = await renderPendingStart();
+
+    await tapMap(createPoint(3000));
+    await app.advanceSeconds(10);
+
+    expect(app.status).toMatchObject({ state: 'armed', lat: STOP.lat });
+  });
+
+  test('Close cancels the trip', async () => {
+    const app = await renderPendingStart();
+
+    await pressButton('Close');
+    await app.advanceSeconds(10);
+
+    expect(app.status).toBeNull();
+  });
+});
+
+test('a place named Home is saved as Home by default', async () => {
+  await renderApp();
+  await tapMap();
+  await enterText('Label', ' home');
+
+  await pressControl('switch', 'Save place');
+
+  expect(screen.getByRole('radio', { name: 'Home' })).toBeChecked();
+});
+
+test('the battery warning stays in view while the sheet is open', async () => {
+  const platform = new FakePlatform();
+  platform.permissions.status.batteryOptimised = true;
+  await renderApp({ platform });
+
+  await tapMap();
+
+  expect(screen.getByText('Battery optimisation is on')).toBeOnTheScreen();
 });

@@ -95,3 +95,12 @@ test('Back minimises a trip', async ({ page, phone, panel }) => {
   await expect(phone.getByRole('button', { name: 'Open trip' })).toBeVisible();
   await expect(getButton(phone, 'Cancel trip')).toBeHidden();
 });
+
+test('a double tap on Start does not press Cancel trip', async ({ phone }) => {
+  await pressStopOnMap(phone, 'Central Station');
+
+  await getButton(phone, 'Start trip').dblclick({ delay: 60 });
+
+  await expect(phone.getByText('Alarm set')).toBeVisible();
+  await expect(phone.getByRole('dialog')).toHaveCount(0);
+});

@@ -11,7 +11,7 @@ import {
 
 const RADIUS_M = 1000;
 
-function startAt(distanceM: number, accuracyM = 10) {
+function createEstimateAt(distanceM: number, accuracyM = 10) {
   return createEstimate({ timeMs: 0, distanceM, accuracyM });
 }
 
@@ -25,7 +25,11 @@ function addFix(
 }
 
 /** Continues from the latest sample with one fix a second. */
-function travel(start: ArrivalEstimate, speedMps: number, durationS: number) {
+function addMovementSamples(
+  start: ArrivalEstimate,
+  speedMps: number,
+  durationS: number
+) {
   const { timeMs, distanceM } = start.latest;
   let estimate = start;
   for (let elapsedS = 1; elapsedS <= durationS; elapsedS += 1) {
@@ -47,8 +51,8 @@ function getLikelyWaitS(estimate: ArrivalEstimate) {
 
 describe('the earliest crossing', () => {
   test.each([10, 25, 80])('is up to a quarter early at %d m/s', speedMps => {
-    const estimate = travel(
-      startAt(RADIUS_M + speedMps * 2400),
+    const estimate = addMovementSamples(
+      createEstimateAt(RADIUS_M + speedMps * 2400),
       speedMps,
       1800
     );
@@ -58,58 +62,78 @@ describe('the earliest crossing', () => {
   });
 
   test('assumes a city metro when no speed is known', () => {
-    expect(getEarliestWaitS(startAt(8200, 0))).toBeCloseTo(1000);
+    expect(getEarliestWaitS(createEstimateAt(8200, 0))).toBeCloseTo(1000);
   });
 
   test('assumes that a crawling vehicle speeds up to a city metro', () => {
-    const estimate = travel(startAt(10_000), 2, 600);
+    const estimate = addMovementSamples(createEstimateAt(10_000), 2, 600);
 
-    expect(getEarliestWaitS(estimate)).toBe(getEarliestWaitS(startAt(8800)));
+    expect(getEarliestWaitS(estimate)).toBe(
+      getEarliestWaitS(createEstimateAt(8800))
+    );
   });
 
   test('assumes the peak speed for the run after a station', () => {
-    const estimate = travel(travel(startAt(7000), 30, 120), 0, 90);
+    const estimate = addMovementSamples(
+      addMovementSamples(createEstimateAt(7000), 30, 120),
+      0,
+      90
+    );
 
     expect(getEarliestWaitS(estimate)).toBeLessThan(2400 / 29);
   });
 
   test('does not assume a brief sprint for a long outage', () => {
-    const estimate = travel(travel(startAt(31_000), 9, 900), 25, 60);
+    const estimate = addMovementSamples(
+      addMovementSamples(createEstimateAt(31_000), 9, 900),
+      25,
+      60
+    );
 
     expect(getEarliestWaitS(estimate)).toBeGreaterThan(20_400 / 14);
   });
 
   test('forgets a motorway speed after a long ride through town', () => {
-    const estimate = travel(travel(startAt(17_800), 30, 60), 6, 2000);
+    const estimate = addMovementSamples(
+      addMovementSamples(createEstimateAt(17_800), 30, 60),
+      6,
+      2000
+    );
 
     expect(getEarliestWaitS(estimate)).toBeGreaterThan(3000 / 14);
   });
 
   test('is not delayed by a long wait on the platform', () => {
-    const afterWait = travel(travel(startAt(40_000), 0, 1800), 25, 600);
+    const afterWait = addMovementSamples(
+      addMovementSamples(createEstimateAt(40_000), 0, 1800),
+      25,
+      600
+    );
 
     expect(getEarliestWaitS(afterWait)).toBeLessThan(24_000 / 25);
   });
 
   test('measures a speed across an outage', () => {
-    const estimate = addFix(startAt(31_000), 600, 16_000);
+    const estimate = addFix(createEstimateAt(31_000), 600, 16_000);
 
     expect(getEarliestWaitS(estimate)).toBeLessThan(15_000 / 25);
   });
 
   test('is earlier after a less accurate fix', () => {
-    expect(getEarliestWaitS(startAt(5000, 400))).toBeLessThan(
-      getEarliestWaitS(startAt(5000, 10))
+    expect(getEarliestWaitS(createEstimateAt(5000, 400))).toBeLessThan(
+      getEarliestWaitS(createEstimateAt(5000, 10))
     );
   });
 
   test('takes no speed from a step within the accuracy', () => {
-    expect(addFix(startAt(5000, 400), 20, 4650, 400).peakSpeedMps).toBe(0);
+    expect(
+      addFix(createEstimateAt(5000, 400), 20, 4650, 400).peakSpeedMps
+    ).toBe(0);
   });
 });
 
 describe('an ignored fix', () => {
-  const estimate = travel(startAt(21_000), 10, 100);
+  const estimate = addMovementSamples(createEstimateAt(21_000), 10, 100);
 
   test('is dropped if it lags behind the estimate', () => {
     expect(addFix(estimate, 1100, 16_000, 800)).toBe(estimate);
@@ -129,7 +153,7 @@ describe('an ignored fix', () => {
 });
 
 describe('a backward jump', () => {
-  const estimate = travel(startAt(20_000), 25, 600);
+  const estimate = addMovementSamples(createEstimateAt(20_000), 25, 600);
   const afterJump = addFix(estimate, 610, 20_000, 16);
 
   test('edge case 16: leaves the crossing unchanged while it repeats', () => {
@@ -152,7 +176,9 @@ describe('a backward jump', () => {
   test('is believed once the position moves on from there', () => {
     const moved = addFix(afterJump, 670, 21_500);
 
-    expect(getEarliestWaitS(moved)).toBe(getEarliestWaitS(startAt(21_500)));
+    expect(getEarliestWaitS(moved)).toBe(
+      getEarliestWaitS(createEstimateAt(21_500))
+    );
   });
 
   test('hides the likely crossing', () => {
@@ -161,11 +187,11 @@ describe('a backward jump', () => {
 });
 
 describe('the likely crossing', () => {
-  const closing = travel(startAt(20_000), 15, 600);
+  const closing = addMovementSamples(createEstimateAt(20_000), 15, 600);
 
   test.each([3, 15, 80])('is within 10%% at a steady %d m/s', speedMps => {
-    const estimate = travel(
-      startAt(RADIUS_M + speedMps * 2400),
+    const estimate = addMovementSamples(
+      createEstimateAt(RADIUS_M + speedMps * 2400),
       speedMps,
       1800
     );
@@ -175,26 +201,28 @@ describe('the likely crossing', () => {
   });
 
   test('is unknown before the vehicle moves', () => {
-    expect(getLikelyWaitS(travel(startAt(5000), 0, 60))).toBeNull();
+    expect(
+      getLikelyWaitS(addMovementSamples(createEstimateAt(5000), 0, 60))
+    ).toBeNull();
   });
 
   test('stays known during an ordinary stop', () => {
-    expect(getLikelyWaitS(travel(closing, 0, 90))).not.toBeNull();
+    expect(getLikelyWaitS(addMovementSamples(closing, 0, 90))).not.toBeNull();
   });
 
   test('is unknown after standing still for four minutes', () => {
-    expect(getLikelyWaitS(travel(closing, 0, 240))).toBeNull();
+    expect(getLikelyWaitS(addMovementSamples(closing, 0, 240))).toBeNull();
   });
 
   test('is unknown after a minute of moving away', () => {
-    expect(getLikelyWaitS(travel(closing, -15, 60))).toBeNull();
+    expect(getLikelyWaitS(addMovementSamples(closing, -15, 60))).toBeNull();
   });
 });
 
 test('holds at most three window samples at one fix a second', () => {
-  let estimate = startAt(100_000);
+  let estimate = createEstimateAt(100_000);
   for (let count = 0; count < 3600; count += 1) {
-    estimate = travel(estimate, 20, 1);
+    estimate = addMovementSamples(estimate, 20, 1);
     expect(estimate.window.length).toBeLessThanOrEqual(3);
   }
 });
@@ -204,7 +232,7 @@ test('predicts a finite crossing after any sequence of fixes', () => {
 
   fc.assert(
     fc.property(fc.array(step), steps => {
-      let estimate = startAt(20_000);
+      let estimate = createEstimateAt(20_000);
       let timeS = 0;
       for (const [delayS, distanceM, accuracyM] of steps) {
         timeS += delayS;

@@ -7,7 +7,7 @@ import {
 } from '../support/serviceHarness';
 
 /** Emits one fix a second on the way from `fromM` to `toM`, or until the alarm. */
-async function ride(
+async function simulateRide(
   harness: ServiceHarness,
   [fromM, toM]: [number, number],
   speedMps: number,
@@ -24,7 +24,7 @@ async function ride(
 /** Closes at 15 m/s until the last fix, 3 km out and 200 s from the stop. */
 async function enterTunnel() {
   const harness = await launchTrip(7500);
-  await ride(harness, [7500, 3000], 15);
+  await simulateRide(harness, [7500, 3000], 15);
   return harness;
 }
 
@@ -75,7 +75,7 @@ describe('without usable fixes', () => {
       const harness = await launchTrip(null);
       await harness.emitFix(60_000, startAccuracyM);
 
-      const distanceM = await ride(harness, [60_000, 0], 70, 800);
+      const distanceM = await simulateRide(harness, [60_000, 0], 70, 800);
 
       expect(harness.status?.alarmReason).toBe('estimate');
       expect(distanceM).toBeGreaterThan(1000);
@@ -98,7 +98,7 @@ describe('without usable fixes', () => {
 
   test('edge case 16: rings on time after fixes jump back 15 km', async () => {
     const harness = await launchTrip(20_000);
-    await ride(harness, [20_000, 5000], 25);
+    await simulateRide(harness, [20_000, 5000], 25);
     for (let count = 0; count < 20; count += 1) {
       await harness.emitFix(20_000, 16);
     }
@@ -111,7 +111,7 @@ describe('without usable fixes', () => {
 
   test('waits for the Lost status, even if the estimate is due sooner', async () => {
     const harness = await launchTrip(4100);
-    await ride(harness, [4100, 1100], 15);
+    await simulateRide(harness, [4100, 1100], 15);
 
     expect(await measureSecondsUntilAlarm(harness)).toBe(60);
     expect(harness.status?.gpsStatus).toBe('lost');
@@ -134,7 +134,7 @@ describe('without usable fixes', () => {
   test('keeps the distance, mode and Lost status despite ignored fixes', async () => {
     const harness = await launchTrip(30_000);
 
-    await ride(harness, [30_000, 9000], 70, 800);
+    await simulateRide(harness, [30_000, 9000], 70, 800);
 
     expect(harness.status).toMatchObject({
       distanceM: expect.closeTo(30_000),
@@ -156,7 +156,7 @@ describe('without usable fixes', () => {
 
 test('does not ring while a stationary vehicle has a signal', async () => {
   const harness = await launchTrip(4200);
-  await ride(harness, [4200, 1200], 15);
+  await simulateRide(harness, [4200, 1200], 15);
 
   for (let count = 0; count < 1200; count += 1) await harness.emitFix(1200);
 

@@ -5,11 +5,14 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import type { GpsStatus } from '../../domain/gpsStatus';
+import { findAudioIssue, findBlockingIssue } from '../../domain/health';
 import { useTripStatus } from '../../hooks/useTripStatus';
 import type { ColorName } from '../../theme/colors';
 import { CORNER_RADIUS, SPACING } from '../../theme/metrics';
@@ -36,10 +39,14 @@ export function ActiveTripHeader({
     ({ isLocationOff, gpsStatus }) =>
       SIGNAL_BADGES[isLocationOff ? 'off' : gpsStatus]
   );
-  const isAtRisk = useTripStatus(
+  const hasSevereIssue = useStore(useServices().health.store, ({ status }) =>
+    Boolean(status && (findBlockingIssue(status) ?? findAudioIssue(status)))
+  );
+  const isUntracked = useTripStatus(
     ({ isLocationOff, gpsStatus, minutesUntilAlarm }) =>
       isLocationOff || (gpsStatus === 'lost' && minutesUntilAlarm === null)
   );
+  const isAtRisk = hasSevereIssue || isUntracked;
   const alarmColor = isAtRisk ? 'warning' : 'accent';
   const pillStyle = [styles.pill, { backgroundColor: colors.field }];
 

@@ -22,7 +22,8 @@ import { TripMap } from './TripMap';
 export function ActiveTripScreen(): ReactNode {
   const { trip } = useServices();
   const paddingBottom = useBottomPadding();
-  const gap = useIsCompact() ? SPACING.s : SPACING.m;
+  const isCompact = useIsCompact();
+  const gap = isCompact ? SPACING.s : SPACING.m;
   const [isConfirming, setIsConfirming] = useState(false);
 
   function handleMinimise(): void {
@@ -37,9 +38,11 @@ export function ActiveTripScreen(): ReactNode {
         contentContainerStyle={[styles.content, { gap }]}
         alwaysBounceVertical={false}
       >
+        {/* On a short screen a warning further down would be out of view. */}
+        {isCompact && <TrackingWarning />}
         <LiveDistance />
         <ProgressLine />
-        <TrackingWarning />
+        {!isCompact && <TrackingWarning />}
         <TripMap />
         <TrackingDetails />
       </ScrollView>

@@ -1,11 +1,14 @@
-// Warns while location is off or the signal is lost.
+// Warns of the one condition that most threatens the alarm.
 
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { BANNER_MESSAGES } from '../../components/healthText';
 import { WarningBanner } from '../../components/WarningBanner';
 import { useServices } from '../../context/ServicesContext';
-import { findBlockingIssue } from '../../domain/health';
+import { findBlockingIssue, findMostSevereIssue } from '../../domain/health';
 import {
   describeSignalLoss,
   LOCATION_OFF_MESSAGE,
@@ -14,6 +17,10 @@ import { useTripStatus } from '../../hooks/useTripStatus';
 
 export function TrackingWarning(): ReactNode {
   const { health } = useServices();
+  const healthIssue = useStore(
+    health.store,
+    ({ status }) => status && findMostSevereIssue(status)
+  );
   const isLocationOff = useTripStatus(status => status.isLocationOff);
   const signalLoss = useTripStatus(status =>
     status.gpsStatus === 'lost' ? describeSignalLoss(status) : null
@@ -35,5 +42,14 @@ export function TrackingWarning(): ReactNode {
       />
     );
   }
-  return signalLoss && <WarningBanner icon={SatelliteDish} {...signalLoss} />;
+  if (signalLoss) return <WarningBanner icon={SatelliteDish} {...signalLoss} />;
+  return (
+    healthIssue && (
+      <WarningBanner
+        icon={TriangleAlert}
+        {...BANNER_MESSAGES[healthIssue]}
+        onFix={() => void health.openSettings(healthIssue)}
+      />
+    )
+  );
 }

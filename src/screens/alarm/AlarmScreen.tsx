@@ -55,13 +55,13 @@ export function AlarmScreen(): ReactNode {
             role="heading"
             variant="largeTitle"
             color="onButton"
-            maxFontSizeMultiplier={1.4}
             isCentred
           >
             {name}
           </AppText>
           <AppText
             variant={isEstimate ? 'body' : 'subtitle'}
+            maxFontSizeMultiplier={1.3}
             color="onButton"
             isCentred
           >

@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: 96,
+
     maxHeight: 380,
   },
   ring: {

@@ -14,6 +14,7 @@ interface Props {
 export function ResumeDialog({ interruptedTrip }: Props): ReactNode {
   const { device, preflight, trip } = useServices();
   const { label, startedAt } = interruptedTrip;
+  const tripName = label ? `Your trip to ${label}` : 'Your trip';
   const age = formatDistanceStrict(startedAt, device.getWallTimeMs());
 
   return (
@@ -21,7 +22,7 @@ export function ResumeDialog({ interruptedTrip }: Props): ReactNode {
       icon={BellOff}
       tint="warning"
       title="Resume your trip?"
-      message={`Your trip to ${label ?? 'your stop'} began ${age} ago. Dozeline was closed, so the alarm won't ring unless you resume.`}
+      message={`${tripName} began ${age} ago. Dozeline was closed, so the alarm won't ring unless you resume.`}
       actions={[
         { label: 'Resume', onPress: () => void preflight.requestResume() },
         {

@@ -15,7 +15,11 @@ import { SPACING } from '../../theme/metrics';
 import { getFloatingStyle } from '../../theme/surfaces';
 import { WelcomeCard } from './WelcomeCard';
 
-export function HealthBanner(): ReactNode {
+export function HealthBanner({
+  isSheetOpen,
+}: {
+  isSheetOpen: boolean;
+}): ReactNode {
   const { health, recentStops } = useServices();
   const { colors } = useTheme();
   const { status, promptedPermissions } = useStore(health.store);
@@ -29,7 +33,8 @@ export function HealthBanner(): ReactNode {
     !hasRecentStops;
 
   if (isDialogOpen && !blockingIssue) setIsDialogOpen(false);
-  if (!issue) return null;
+  // Start asks for a missing permission itself.
+  if (!issue || (isSheetOpen && blockingIssue)) return null;
 
   async function handleAllowLocation(): Promise<void> {
     await health.requestPermission('locationForeground');

@@ -10,6 +10,7 @@ import { IconButton } from '../../components/IconButton';
 import { useTheme } from '../../context/ThemeContext';
 import { useCanLocate } from '../../hooks/useCanLocate';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { useTripState } from '../../hooks/useTripState';
 import { CORNER_RADIUS, MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { getFloatingStyle } from '../../theme/surfaces';
 
@@ -26,18 +27,17 @@ export const MapControls = memo(function MapControls({
   const { colors } = useTheme();
   const isLocating = useCanLocate() && !hasPosition;
   const isCompact = useIsCompact();
+  const isTripArmed = useTripState() === 'armed';
   const floatingStyle = getFloatingStyle(colors);
 
   return (
     <View style={styles.controls}>
       <View style={[styles.hint, floatingStyle]}>
         <Icon icon={MapPin} color="accent" size={18} />
-        <AppText
-          variant={isCompact ? 'badge' : 'chip'}
-          style={styles.hintText}
-          maxFontSizeMultiplier={1.4}
-        >
-          Tap the map to pick your stop
+        <AppText variant={isCompact ? 'badge' : 'chip'} style={styles.hintText}>
+          {isTripArmed
+            ? 'Tap the map to change stop'
+            : 'Tap the map to pick your stop'}
         </AppText>
       </View>
       {hasPosition && (

@@ -9,6 +9,7 @@ import {
 import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import { useTripDraftStore } from '../../context/TripDraftContext';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { usePositionPolling } from '../../hooks/usePositionPolling';
 import { HealthBanner } from './HealthBanner';
 import { ShortcutChips } from './ShortcutChips';
@@ -17,6 +18,7 @@ import { StopPickerMap } from './StopPickerMap';
 export function MapScreen(): ReactNode {
   const { views } = useServices();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompact();
   const draftStore = useTripDraftStore();
   const isSheetOpen = useStore(draftStore, ({ draft }) => draft !== null);
   const sheetHeight = useStore(draftStore, state => state.sheetHeight);
@@ -39,8 +41,8 @@ export function MapScreen(): ReactNode {
           style={[styles.header, { paddingTop: insets.top }]}
           onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
         >
-          <ShortcutChips />
-          {!isSheetOpen && <HealthBanner />}
+          {!(isSheetOpen && isCompact) && <ShortcutChips />}
+          <HealthBanner isSheetOpen={isSheetOpen} />
         </View>
       </View>
       <View aria-hidden={isSheetOpen}>

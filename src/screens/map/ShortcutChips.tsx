@@ -3,7 +3,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -27,26 +27,31 @@ export function ShortcutChips(): ReactNode {
     stop => !places.some(place => isSameStop(place, stop))
   );
 
-  if (places.length + unsavedStops.length === 0) return null;
+  const chips = [
+    ...places.map(place => ({
+      id: place.id,
+      icon: PLACE_KIND_ICONS[place.kind],
+      destination: convertPlaceToDestination(place),
+    })),
+    ...unsavedStops.map(stop => ({
+      id: stop.id,
+      icon: History,
+      destination: stop,
+    })),
+  ];
+
+  if (chips.length === 0) return null;
   return (
-    <ScrollView
+    <FlatList
+      data={chips}
+      renderItem={({ item }) => <Chip {...item} />}
+      windowSize={5}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.list}
       contentContainerStyle={styles.listContent}
-    >
-      {places.map(place => (
-        <Chip
-          key={place.id}
-          icon={PLACE_KIND_ICONS[place.kind]}
-          destination={convertPlaceToDestination(place)}
-        />
-      ))}
-      {unsavedStops.map(stop => (
-        <Chip key={stop.id} icon={History} destination={stop} />
-      ))}
-    </ScrollView>
+    />
   );
 }
 

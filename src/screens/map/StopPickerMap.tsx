@@ -2,6 +2,7 @@
 
 import { useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { MapPanel } from '../../components/MapPanel';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
@@ -17,7 +18,7 @@ interface Props {
 }
 
 export function StopPickerMap({ topInset, bottomInset }: Props): ReactNode {
-  const { device, position } = useServices();
+  const { device, position, trip } = useServices();
   const { setToast } = useToast();
   const { dropPin } = useTripDraftActions();
   const { fix, isStale } = useStore(position.store);
@@ -27,6 +28,14 @@ export function StopPickerMap({ topInset, bottomInset }: Props): ReactNode {
   const destination = useMemo(
     () => (point && radiusM ? { ...point, radiusM } : null),
     [point, radiusM]
+  );
+  const armedDestination = useStore(
+    trip.store,
+    useShallow(({ status }) =>
+      status?.state === 'armed'
+        ? { lat: status.lat, lon: status.lon, radiusM: status.radiusM }
+        : null
+    )
   );
   const { viewport, recentreCamera } = useMapCamera(destination);
 
@@ -46,7 +55,7 @@ export function StopPickerMap({ topInset, bottomInset }: Props): ReactNode {
       bottomInset={bottomInset}
       position={fix}
       isPositionStale={isStale}
-      destination={destination}
+      destination={destination ?? armedDestination}
       offlineHint="Saved places and recent stops still work."
       onPress={handlePress}
     >

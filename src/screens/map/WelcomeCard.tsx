@@ -21,12 +21,7 @@ export function WelcomeCard({ onAllowLocation }: Props): ReactNode {
     <View style={[styles.card, getFloatingStyle(colors)]}>
       <View style={styles.heading}>
         <IconCircle icon={Moon} size={36} />
-        <AppText
-          role="heading"
-          variant="title"
-          style={styles.title}
-          maxFontSizeMultiplier={1.3}
-        >
+        <AppText role="heading" variant="title" style={styles.title}>
           Sleep until your stop
         </AppText>
       </View>

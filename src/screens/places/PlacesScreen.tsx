@@ -60,6 +60,7 @@ export function PlacesScreen({
         sections={sections}
         keyExtractor={entry => entry.id}
         initialNumToRender={16}
+        windowSize={3}
         stickySectionHeadersEnabled={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
@@ -97,6 +98,7 @@ export function PlacesScreen({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.l, paddingBottom: SPACING.xl },
   sectionHeader: {
+    flexWrap: 'wrap',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

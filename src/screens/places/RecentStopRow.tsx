@@ -9,7 +9,7 @@ import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import type { Destination } from '../../domain/destination';
 import { formatCoordinates, formatRadius } from '../../domain/format';
-import type { RecentStop } from '../../domain/recentStops';
+import { isSameStop, type RecentStop } from '../../domain/recentStops';
 import { StopRow } from './StopRow';
 
 const JUST_NOW_LIMIT_MS = 60_000;
@@ -20,17 +20,22 @@ interface Props {
 }
 
 export function RecentStopRow({ stop, onOpen }: Props): ReactNode {
-  const { device, recentStops } = useServices();
+  const { device, places, recentStops } = useServices();
   // Both render the row again when it comes into view, which updates its age.
   useIsFocused();
   useStore(device.store, state => state.isAppActive);
+  const savedName = useStore(
+    places.store,
+    list => list.find(place => isSameStop(place, stop))?.name
+  );
+  const label = savedName ?? stop.label;
   const age = formatAge(stop.usedAt, device.getWallTimeMs());
 
   return (
     <StopRow
       icon={History}
       tint="neutral"
-      title={stop.label ?? formatCoordinates(stop)}
+      title={label ?? formatCoordinates(stop)}
       detail={`${age} · alert at ${formatRadius(stop.radiusM)}`}
       actions={[
         {
@@ -41,7 +46,7 @@ export function RecentStopRow({ stop, onOpen }: Props): ReactNode {
           onPress: () => recentStops.removeStop(stop.id),
         },
       ]}
-      onPress={() => onOpen(stop)}
+      onPress={() => onOpen({ ...stop, label })}
     />
   );
 }

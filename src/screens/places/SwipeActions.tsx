@@ -8,6 +8,8 @@ import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../context/ThemeContext';
 import type { RowAction } from './rowAction';
 
+const ACTION_WIDTH = 68;
+
 interface Props {
   actions: RowAction[];
   isRevealed: boolean;
@@ -20,40 +22,39 @@ export function SwipeActions({
   onClose,
 }: Props): ReactNode {
   const { colors } = useTheme();
+  // The row measures this width before a swipe, but the buttons can wait.
+  const width = actions.length * ACTION_WIDTH;
   return (
-    <View aria-hidden={!isRevealed} style={styles.actions}>
-      {actions.map(({ label, shortLabel, icon, isDestructive, onPress }) => (
-        <Touchable
-          key={label}
-          label={label}
-          style={[
-            styles.action,
-            {
-              backgroundColor: isDestructive
-                ? colors.destructiveButton
-                : colors.button,
-            },
-          ]}
-          onPress={() => {
-            onClose();
-            onPress();
-          }}
-        >
-          <Icon icon={icon} color="onButton" size={18} />
-          <AppText
-            variant="caption"
-            color="onButton"
-            maxFontSizeMultiplier={1.2}
+    <View style={[styles.actions, { width }]}>
+      {isRevealed &&
+        actions.map(({ label, shortLabel, icon, isDestructive, onPress }) => (
+          <Touchable
+            key={label}
+            label={label}
+            style={[
+              styles.action,
+              {
+                backgroundColor: isDestructive
+                  ? colors.destructiveButton
+                  : colors.button,
+              },
+            ]}
+            onPress={() => {
+              onClose();
+              onPress();
+            }}
           >
-            {shortLabel}
-          </AppText>
-        </Touchable>
-      ))}
+            <Icon icon={icon} color="onButton" size={18} />
+            <AppText variant="caption" color="onButton">
+              {shortLabel}
+            </AppText>
+          </Touchable>
+        ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: 1 },
-  action: { alignItems: 'center', justifyContent: 'center', gap: 2, width: 66 },
+  action: { alignItems: 'center', justifyContent: 'center', gap: 2, flex: 1 },
 });

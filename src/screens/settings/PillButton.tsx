@@ -19,7 +19,7 @@ export function PillButton({ text, label, onPress }: Props): ReactNode {
   return (
     <Touchable label={label} style={styles.target} onPress={onPress}>
       <View style={[styles.pill, { backgroundColor: colors.button }]}>
-        <AppText variant="chip" color="onButton" maxFontSizeMultiplier={1.4}>
+        <AppText variant="chip" color="onButton">
           {text}
         </AppText>
       </View>

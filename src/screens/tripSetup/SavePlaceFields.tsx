@@ -12,6 +12,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { SwitchRow } from '../../components/SwitchRow';
 import { WarningBanner } from '../../components/WarningBanner';
 import { useServices } from '../../context/ServicesContext';
+import { normaliseName } from '../../domain/names';
 import {
   findSaveConflict,
   MAX_PLACE_COUNT,
@@ -21,6 +22,11 @@ import {
 import type { TripDraft } from '../../domain/tripDraft';
 import { useTripDraftActions } from '../../hooks/useTripDraftActions';
 import { SPACING } from '../../theme/metrics';
+
+function inferPlaceKind(name: string): PlaceKind {
+  const lowerCaseName = normaliseName(name).toLowerCase();
+  return PLACE_KINDS.find(kind => kind === lowerCaseName) ?? 'other';
+}
 
 export function SavePlaceFields({ draft }: { draft: TripDraft }): ReactNode {
   const places = useStore(useServices().places.store);
@@ -54,7 +60,9 @@ export function SavePlaceFields({ draft }: { draft: TripDraft }): ReactNode {
         title="Save place"
         style={styles.row}
         isOn={saveKind !== null}
-        onChange={isOn => editDraft({ saveKind: isOn ? 'other' : null })}
+        onChange={isOn =>
+          editDraft({ saveKind: isOn ? inferPlaceKind(name) : null })
+        }
       />
       {saveKind && (
         <SegmentedControl

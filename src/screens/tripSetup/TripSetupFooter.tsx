@@ -9,25 +9,21 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
-import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useTripDraftStore } from '../../context/TripDraftContext';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { useIsStarting } from '../../hooks/useIsStarting';
 import { useTripDraftSubmit } from '../../hooks/useTripDraftSubmit';
 import { SPACING } from '../../theme/metrics';
 
 export function TripSetupFooter(props: BottomSheetFooterProps): ReactNode {
-  const { preflight } = useServices();
   const { colors } = useTheme();
   const { submitDraft } = useTripDraftSubmit();
   const paddingBottom = useBottomPadding();
   const isSaving = useStore(useTripDraftStore(), ({ draft }) =>
     Boolean(draft?.saveKind)
   );
-  const isStarting = useStore(
-    preflight.store,
-    ({ isPending, prompt }) => isPending && prompt === null
-  );
+  const isStarting = useIsStarting();
 
   return (
     <BottomSheetFooter {...props}>

@@ -21,16 +21,16 @@ export function TripSetupHeader({ point }: { point: Coordinates }): ReactNode {
         <AppText role="heading" variant="title">
           Your stop
         </AppText>
-        <AppText variant="detail" color="secondaryText">
+        <AppText
+          variant="detail"
+          color="secondaryText"
+          maxFontSizeMultiplier={1.3}
+        >
           {formatCoordinates(point)}
         </AppText>
       </View>
       <View style={styles.distance}>
-        <AppText
-          variant="title"
-          color={distance ? 'accent' : 'secondaryText'}
-          maxFontSizeMultiplier={1.3}
-        >
+        <AppText variant="title" color={distance ? 'accent' : 'secondaryText'}>
           {distance ?? '– km'}
         </AppText>
         <AppText

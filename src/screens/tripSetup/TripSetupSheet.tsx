@@ -12,6 +12,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useTripDraftStore } from '../../context/TripDraftContext';
 import type { TripDraft } from '../../domain/tripDraft';
 import { useBackPress } from '../../hooks/useBackPress';
+import { useIsStarting } from '../../hooks/useIsStarting';
 import { useTripDraftActions } from '../../hooks/useTripDraftActions';
 import { CORNER_RADIUS, SPACING } from '../../theme/metrics';
 import { DraftQuestionDialog } from './DraftQuestionDialog';
@@ -31,6 +32,7 @@ function OpenSheet({ draft }: { draft: TripDraft }): ReactNode {
   const { height } = useSafeAreaFrame();
   const draftStore = useTripDraftStore();
   const { closeDraft } = useTripDraftActions();
+  const isStarting = useIsStarting();
   const background = {
     backgroundColor: colors.background,
     boxShadow: `0 -2px 16px ${colors.shadow}`,
@@ -44,8 +46,8 @@ function OpenSheet({ draft }: { draft: TripDraft }): ReactNode {
         topInset={insets.top}
         // The sheet ignores a resize that would move it to its very top.
         maxDynamicContentSize={height - insets.top - SPACING.s}
-        // A swipe cannot be taken back to ask about unsaved text.
-        enablePanDownToClose={!draft.hasUnsavedName}
+        // A stray swipe must not discard typed text or cancel Start.
+        enablePanDownToClose={!draft.hasUnsavedName && !isStarting}
         keyboardBlurBehavior="restore"
         backgroundStyle={[styles.background, background]}
         handleIndicatorStyle={[
