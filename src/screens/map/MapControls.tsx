@@ -33,7 +33,7 @@ export const MapControls = memo(function MapControls({
   return (
     <View style={styles.controls}>
       <View style={[styles.hint, floatingStyle]}>
-        <Icon icon={MapPin} color="accent" size={18} />
+        <Icon icon={MapPin} color="accent" size={16} />
         <AppText variant={isCompact ? 'badge' : 'chip'} style={styles.hintText}>
           {isTripArmed
             ? 'Tap the map to change stop'
@@ -81,8 +81,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.s,
     minHeight: MIN_TOUCH_SIZE,
-    paddingLeft: SPACING.m,
-    paddingRight: SPACING.l,
+    paddingHorizontal: SPACING.m,
     paddingVertical: SPACING.xs,
     borderRadius: CORNER_RADIUS.sheet,
     pointerEvents: 'none',

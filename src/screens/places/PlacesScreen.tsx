@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.l, paddingBottom: SPACING.xl },
   sectionHeader: {
     flexWrap: 'wrap',
+    alignContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
