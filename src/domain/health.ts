@@ -67,8 +67,15 @@ export function findAudioIssue(status: HealthStatus): AudioIssue | null {
   return null;
 }
 
+/** Returns an issue that stops or mutes the alarm, not one that only may. */
+export function findCriticalIssue(
+  status: HealthStatus
+): BlockingIssue | AudioIssue | null {
+  return findBlockingIssue(status) ?? findAudioIssue(status);
+}
+
 export function findMostSevereIssue(status: HealthStatus): HealthIssue | null {
-  const issue = findBlockingIssue(status) ?? findAudioIssue(status);
+  const issue = findCriticalIssue(status);
   if (issue) return issue;
   if (status.batterySaverOn) return 'batterySaver';
   if (status.fullScreenAllowed === false) return 'lockScreenAlarm';

@@ -12,7 +12,7 @@ import { IconButton } from '../../components/IconButton';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import type { GpsStatus } from '../../domain/gpsStatus';
-import { findAudioIssue, findBlockingIssue } from '../../domain/health';
+import { findCriticalIssue } from '../../domain/health';
 import { useTripStatus } from '../../hooks/useTripStatus';
 import type { ColorName } from '../../theme/colors';
 import { CORNER_RADIUS, SPACING } from '../../theme/metrics';
@@ -39,14 +39,14 @@ export function ActiveTripHeader({
     ({ isLocationOff, gpsStatus }) =>
       SIGNAL_BADGES[isLocationOff ? 'off' : gpsStatus]
   );
-  const hasSevereIssue = useStore(useServices().health.store, ({ status }) =>
-    Boolean(status && (findBlockingIssue(status) ?? findAudioIssue(status)))
+  const hasCriticalIssue = useStore(useServices().health.store, ({ status }) =>
+    Boolean(status && findCriticalIssue(status))
   );
   const isUntracked = useTripStatus(
     ({ isLocationOff, gpsStatus, minutesUntilAlarm }) =>
       isLocationOff || (gpsStatus === 'lost' && minutesUntilAlarm === null)
   );
-  const isAtRisk = hasSevereIssue || isUntracked;
+  const isAtRisk = hasCriticalIssue || isUntracked;
   const alarmColor = isAtRisk ? 'warning' : 'accent';
   const pillStyle = [styles.pill, { backgroundColor: colors.field }];
 

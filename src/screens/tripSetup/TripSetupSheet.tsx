@@ -29,7 +29,7 @@ export function TripSetupSheet(): ReactNode {
 function OpenSheet({ draft }: { draft: TripDraft }): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { height } = useSafeAreaFrame();
+  const screenHeight = useSafeAreaFrame().height;
   const draftStore = useTripDraftStore();
   const { closeDraft } = useTripDraftActions();
   const isStarting = useIsStarting();
@@ -45,7 +45,7 @@ function OpenSheet({ draft }: { draft: TripDraft }): ReactNode {
         accessible={false}
         topInset={insets.top}
         // The sheet ignores a resize that would move it to its very top.
-        maxDynamicContentSize={height - insets.top - SPACING.s}
+        maxDynamicContentSize={screenHeight - insets.top - SPACING.s}
         // A stray swipe must not discard typed text or cancel Start.
         enablePanDownToClose={!draft.hasUnsavedName && !isStarting}
         keyboardBlurBehavior="restore"
@@ -61,8 +61,8 @@ function OpenSheet({ draft }: { draft: TripDraft }): ReactNode {
         <BottomSheetScrollView
           enableFooterMarginAdjustment
           keyboardShouldPersistTaps="handled"
-          onContentSizeChange={(_width, height) =>
-            draftStore.setState({ sheetHeight: HANDLE_HEIGHT + height })
+          onContentSizeChange={(_width, contentHeight) =>
+            draftStore.setState({ sheetHeight: HANDLE_HEIGHT + contentHeight })
           }
         >
           <TripSetupForm draft={draft} />

@@ -9,6 +9,7 @@ import MapView, {
 } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '../../../context/ThemeContext';
+import { normaliseName } from '../../../domain/names';
 import type { MapTilesProps } from '../../views';
 import { computePadding, computeRegion } from './camera';
 import { DestinationMarker, PositionMarker } from './markers';
@@ -69,7 +70,7 @@ export function NativeMap({
   /** Google Maps reports a tap on a station's icon here, not in onPress. */
   function handlePoiPress({ nativeEvent }: PoiClickEvent): void {
     // A name contains the line breaks of its label on the map.
-    const name = nativeEvent.name.replace(/\s+/g, ' ').trim();
+    const name = normaliseName(nativeEvent.name);
     reportPress(nativeEvent.coordinate, name || null);
   }
 
