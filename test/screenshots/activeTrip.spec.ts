@@ -38,6 +38,13 @@ test('trip-location-off', async ({ app }) => {
   await app.expectText("your alarm can't work");
 });
 
+test('trip-health-warning', async ({ app }) => {
+  await app.launchApp();
+  await app.startTrip();
+  await app.setControls({ notifications: false });
+  await app.expectText('Alarm at risk');
+});
+
 test('trip-offline', async ({ app }) => {
   await app.launchApp();
   await app.startTrip();

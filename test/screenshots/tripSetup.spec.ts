@@ -112,6 +112,12 @@ test('setup-replace-trip', async ({ app }) => {
   await app.expectDialog('Replace your current trip?');
 });
 
+test('setup-health-warning', async ({ app }) => {
+  await app.launchApp({ batteryOptimised: true });
+  await app.pickStop();
+  await app.expectText('Battery optimisation is on');
+});
+
 test('setup-volume-hint', async ({ app }) => {
   await app.launchApp({ alarmVolume: 0.1 });
   await app.pickStop();

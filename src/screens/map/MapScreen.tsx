@@ -15,6 +15,9 @@ import { HealthBanner } from './HealthBanner';
 import { ShortcutChips } from './ShortcutChips';
 import { StopPickerMap } from './StopPickerMap';
 
+/** When the alert circle is drawn small, the pin stands taller than it. */
+const PIN_CLEARANCE = 28;
+
 export function MapScreen(): ReactNode {
   const { views } = useServices();
   const insets = useSafeAreaInsets();
@@ -34,7 +37,7 @@ export function MapScreen(): ReactNode {
         onLayout={event => setMapHeight(event.nativeEvent.layout.height)}
       >
         <StopPickerMap
-          topInset={headerHeight}
+          topInset={headerHeight + (isSheetOpen ? PIN_CLEARANCE : 0)}
           bottomInset={Math.max(0, sheetHeight - heightBelowMap)}
         />
         <View
